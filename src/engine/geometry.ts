@@ -1,0 +1,35 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Size {
+  x: number;
+  y: number;
+}
+
+/** A part of one picture, and where it lands in another. */
+export interface Placement {
+  from: Rect;
+  to: Rect;
+}
+
+export const area = ({ width, height }: Size) => width * height;
+export const longEdge = ({ width, height }: Size) => Math.max(width, height);
+export const shortEdge = ({ width, height }: Size) => Math.min(width, height);
+
+export const whole = ({ width, height }: Size): Rect => ({
+  x: 0,
+  y: 0,
+  width,
+  height,
+});
+
+/** Rounds to whole pixels, never to none. */
+export const scaled = ({ width, height }: Size, scale: number): Size => ({
+  width: Math.max(1, Math.round(width * scale)),
+  height: Math.max(1, Math.round(height * scale)),
+});
+
+export const shrunkTo = (size: Size, maxEdge: number): Size =>
+  scaled(size, Math.min(1, maxEdge / longEdge(size)));
