@@ -33,3 +33,20 @@ export const scaled = ({ width, height }: Size, scale: number): Size => ({
 
 export const shrunkTo = (size: Size, maxEdge: number): Size =>
   scaled(size, Math.min(1, maxEdge / longEdge(size)));
+
+export const stretched = (
+  rect: Rect,
+  scaleX: number,
+  scaleY: number,
+): Rect => ({
+  x: rect.x * scaleX,
+  y: rect.y * scaleY,
+  width: rect.width * scaleX,
+  height: rect.height * scaleY,
+});
+
+export const sameSize = (a: Size, b: Size) =>
+  a.width === b.width && a.height === b.height;
+
+export const clamp = (value: number, low: number, high: number) =>
+  Math.min(Math.max(value, low), high);

@@ -35,6 +35,14 @@ export interface ImageOutput extends Size {
   skipped?: boolean;
 }
 
+/** Already optimised, in a container that cannot be cleaned and so is not handed on. */
+export interface SkipWithoutFile extends Pick<ImageOutput, 'warning'> {
+  path: null;
+  skipped: true;
+}
+
+export type Outcome = ImageOutput | SkipWithoutFile;
+
 export interface ConvertOptions {
   format: OutputFormat;
   /** 1 to 100, for JPG and WebP. Default 85. */
@@ -85,5 +93,5 @@ export interface ImageEngine {
   previewDecode(path: string, maxEdge: number, region?: Rect): Promise<Preview>;
   convert(path: string, options: ConvertOptions): Promise<ImageOutput>;
   resize(path: string, options: ResizeOptions): Promise<ImageOutput>;
-  compress(path: string, options: CompressOptions): Promise<ImageOutput>;
+  compress(path: string, options: CompressOptions): Promise<Outcome>;
 }

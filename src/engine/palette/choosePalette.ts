@@ -1,0 +1,92 @@
+import type { Point } from './Cluster';
+import { Cluster, colourOf, distance, meanOf, pointOf } from './Cluster';
+import type { Histogram } from './histogram';
+
+interface Entry {
+  centre: Point;
+  points: Point[];
+  pinned?: boolean;
+}
+
+const PALETTE_SIZE = 256;
+const SPLITS_PER_TURN = 8;
+const REFINEMENTS = 5;
+
+/** Hermes has no JIT, so long work lets the screen draw between its steps. */
+const nextTurn = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+
+async function splitInto(count: number, points: Point[]): Promise<Cluster[]> {
+  const clusters = [new Cluster(points)];
+  for (let splits = 1; splits < count; splits++) {
+    const worst = clusters.reduce((a, b) => (b.error > a.error ? b : a));
+    clusters.splice(clusters.indexOf(worst), 1, ...worst.split());
+    // Splits get cheaper as clusters shrink: pause after 8, 16, 32 and so on.
+    if (Number.isInteger(Math.log2(splits / SPLITS_PER_TURN))) {
+      await nextTurn();
+    }
+  }
+  return clusters;
+}
+
+/** One round of k-means: points go to their nearest entry, and entries to their points' mean. */
+function refine(entries: Entry[]): Entry[] {
+  const next = entries.map(entry => ({
+    ...entry,
+    former: entry.points,
+    points: [] as Point[],
+  }));
+  for (const home of next) {
+    // Only an entry within twice a point's distance can be nearer to it.
+    const reach =
+      4 *
+      home.former.reduce(
+        (most, point) => Math.max(most, distance(point, home.centre)),
+        0,
+      );
+    const rivals = next.filter(
+      other => distance(other.centre, home.centre) < reach,
+    );
+    for (const point of home.former) {
+      let nearest = home;
+      let least = distance(point, home.centre);
+      for (const rival of rivals) {
+        const apart = distance(point, rival.centre);
+        if (apart < least) {
+          nearest = rival;
+          least = apart;
+        }
+      }
+      nearest.points.push(point);
+    }
+  }
+  return next.map(({ centre, points, pinned }) => ({
+    centre: pinned || points.length === 0 ? centre : meanOf(points),
+    points,
+    pinned,
+  }));
+}
+
+/** At most 256 colours as 0xRRGGBBAA: all of the picture's own, if it has no more. */
+export async function choosePalette({
+  swatches,
+  exact,
+  flat,
+}: Histogram): Promise<number[]> {
+  if (exact && swatches.length <= PALETTE_SIZE) {
+    return swatches.map(({ colour }) => colour);
+  }
+  const points = swatches.map(({ colour, count }) => pointOf(colour, count));
+  let entries: Entry[] = [
+    ...flat.map(({ colour }) => ({
+      centre: pointOf(colour, 0),
+      points: [],
+      pinned: true,
+    })),
+    ...(await splitInto(PALETTE_SIZE - flat.length, points)),
+  ];
+  for (let round = 0; round < REFINEMENTS; round++) {
+    await nextTurn();
+    entries = refine(entries);
+  }
+  return [...new Set(entries.map(({ centre }) => colourOf(centre)))];
+}
