@@ -1,0 +1,40 @@
+import { CodedError } from '../../../src/engine/errors';
+import { decodeHeic } from './decodeHeic';
+import { signatureOf } from './signature';
+
+/** Only this decoder can subsample a JPEG, in eighths and never above the size it is given. */
+async function decodeJpegPreview(blob: Blob, previewEdge: number) {
+  const side = 2 * previewEdge;
+  const data = await blob.arrayBuffer();
+  const decoder = new ImageDecoder({
+    data,
+    type: 'image/jpeg',
+    desiredWidth: side,
+    desiredHeight: side,
+  });
+  try {
+    const { image } = await decoder.decode();
+    return { image, width: image.displayWidth, height: image.displayHeight };
+  } finally {
+    decoder.close();
+  }
+}
+
+export async function decodeFile(blob: Blob, previewEdge: number) {
+  const signature = await signatureOf(blob);
+  // Chromium ignores the EXIF orientation of a WebP, and of nothing else.
+  const oriented = signature !== 'webp';
+  try {
+    if (signature === 'jpg' && previewEdge > 0) {
+      return { ...(await decodeJpegPreview(blob, previewEdge)), oriented };
+    }
+    const image = await (signature === 'heic'
+      ? decodeHeic(blob)
+      : createImageBitmap(blob));
+    return { image, width: image.width, height: image.height, oriented };
+  } catch (error) {
+    throw error instanceof DOMException
+      ? new CodedError('UNSUPPORTED_SOURCE', error.message)
+      : error;
+  }
+}

@@ -1,0 +1,12 @@
+/** What the address asks the stand-ins to simulate, as in `?heic=off&memory=64`. */
+export function readSwitches() {
+  const query = new URLSearchParams(location.search);
+  return {
+    photosDenied: query.get('photos') === 'denied',
+    galleryDenied: query.get('gallery') === 'denied',
+    hasHeicCodec: query.get('heic') !== 'off',
+    memoryMegabytes: Number(query.get('memory')) || undefined,
+  };
+}
+
+export type Switches = ReturnType<typeof readSwitches>;

@@ -1,0 +1,16 @@
+import { test } from '@playwright/test';
+import { servePage } from '../../dev/tools/servePage';
+
+/** Playwright's `test`, with the page in a project folder served at its base address. */
+export const testServing = (folder: string) =>
+  test.extend<{}, { pageUrl: string }>({
+    pageUrl: [
+      async ({}, use) => {
+        const server = await servePage(folder);
+        await use(server.url);
+        await server.close();
+      },
+      { scope: 'worker' },
+    ],
+    baseURL: ({ pageUrl }, use) => use(pageUrl),
+  });
