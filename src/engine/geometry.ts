@@ -50,3 +50,21 @@ export const sameSize = (a: Size, b: Size) =>
 
 export const clamp = (value: number, low: number, high: number) =>
   Math.min(Math.max(value, low), high);
+
+/** Where a placement would put any other rectangle of the same picture. */
+export function projected(rect: Rect, { from, to }: Placement): Rect {
+  const { x, y, width, height } = stretched(
+    { ...rect, x: rect.x - from.x, y: rect.y - from.y },
+    to.width / from.width,
+    to.height / from.height,
+  );
+  return { x: x + to.x, y: y + to.y, width, height };
+}
+
+export function overlap(a: Rect, b: Rect): Rect | null {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  const width = Math.min(a.x + a.width, b.x + b.width) - x;
+  const height = Math.min(a.y + a.height, b.y + b.height) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : null;
+}

@@ -1,0 +1,22 @@
+import type { Preview } from '../engine/types';
+import type { FileService } from '../services/types';
+import { extensionOf } from './folders';
+import { tidy } from './tidy';
+
+/** Moves a preview to `stem` and returns its path, or null: no job fails for want of one. */
+export async function keepPreview(
+  files: FileService,
+  preview: Preview | Promise<Preview>,
+  stem: string,
+): Promise<string | null> {
+  let temporary: string | undefined;
+  try {
+    temporary = (await preview).path;
+    const kept = `${stem}.${extensionOf(temporary)}`;
+    await files.move(temporary, kept);
+    return kept;
+  } catch {
+    await tidy(files, temporary);
+    return null;
+  }
+}
