@@ -1,0 +1,148 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { RepeatIcon, RotateCcwIcon } from '../../components/icons';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
+import { Touchable } from '../../components/Touchable';
+import { useJob, useJobs } from '../../hooks/appContext';
+import { useIsOutputGone } from '../../hooks/useCachedFiles';
+import { outputsFolder } from '../../jobs/folders';
+import { canRetry } from '../../jobs/itemState';
+import type { JobItem } from '../../jobs/model';
+import type { ScreenProps } from '../../navigation/routes';
+import { themedStyles } from '../../theme';
+import { CompareSlider } from '../compare/CompareSlider';
+import { comparisonOf } from '../compare/comparison';
+import { ExportBar } from './ExportBar';
+import { ItemActions } from './ItemActions';
+import { ItemFacts } from './ItemFacts';
+import { ResultHeader } from './ResultHeader';
+import { useExport } from './useExport';
+
+export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
+  const { jobId } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const job = useJob(jobId);
+  const { saveFailed, retry, redoAsWebp, releaseSources } = useJobs(
+    jobs => jobs,
+  );
+  const isGone = useIsOutputGone(outputsFolder(jobId));
+  const { exportItems, isBusy, notice } = useExport(jobId);
+  const [chosenId, setChosenId] = useState<string>();
+
+  const ready =
+    job?.items.filter(item => item.outputUri && !isGone(item)) ?? [];
+  const chosen = ready.find(item => item.id === chosenId) ?? ready[0];
+  const comparison = useMemo(
+    () => job && chosen && comparisonOf(job, chosen),
+    [job, chosen],
+  );
+
+  useEffect(
+    () => () => {
+      void releaseSources(jobId);
+    },
+    [releaseSources, jobId],
+  );
+
+  if (!job) {
+    return null;
+  }
+  const retryCount = job.items.filter(canRetry).length;
+  const enlarge = (item: JobItem) =>
+    navigation.navigate('compare', { jobId, itemId: item.id });
+  const showProgress = () => navigation.replace('progress', { jobId });
+
+  function renderItem(item: JobItem) {
+    const facts = <ItemFacts item={item} isGone={isGone(item)} />;
+    const isOneOfMany = ready.length > 1 && ready.includes(item);
+    const isOpen = isOneOfMany && item === chosen;
+    return (
+      <View key={item.id} style={isOpen && styles.open}>
+        {isOneOfMany ? (
+          <Touchable
+            aria-expanded={isOpen}
+            onPress={() => setChosenId(item.id)}
+          >
+            {facts}
+          </Touchable>
+        ) : (
+          facts
+        )}
+        {item.warning === 'TRY_WEBP' && !item.sourceIsPreview && (
+          <TextButton
+            icon={RepeatIcon}
+            label={t('result.useWebp')}
+            style={styles.suggestion}
+            disabled={isBusy}
+            onPress={() => {
+              redoAsWebp(item);
+              showProgress();
+            }}
+          />
+        )}
+        {isOpen && (
+          <ItemActions
+            disabled={isBusy}
+            onExport={destination => exportItems(destination, [item])}
+            onCompare={() => enlarge(item)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      header={<ResultHeader job={job} />}
+      footer={
+        ready.length > 0 && (
+          <>
+            {notice && <Notice {...notice} />}
+            <ExportBar
+              items={ready}
+              disabled={isBusy}
+              onExport={destination => exportItems(destination, ready)}
+            />
+          </>
+        )
+      }
+    >
+      {saveFailed && (
+        <Notice tint="amber" message={t('errors.historyNotSaved')} />
+      )}
+      {!chosen && job.items.some(isGone) && (
+        <Notice tint="amber" {...t('result.gone', { returnObjects: true })} />
+      )}
+      {chosen && comparison && (
+        <CompareSlider
+          comparison={comparison}
+          onEnlarge={() => enlarge(chosen)}
+        />
+      )}
+      {retryCount > 0 && (
+        <Button
+          kind="secondary"
+          icon={RotateCcwIcon}
+          label={t('result.retry', { count: retryCount })}
+          disabled={isBusy}
+          onPress={() => {
+            retry(jobId);
+            showProgress();
+          }}
+        />
+      )}
+      <CardList>{job.items.map(renderItem)}</CardList>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  open: { backgroundColor: palette.selected },
+  suggestion: { alignSelf: 'flex-start', marginTop: -8, marginHorizontal: 14 },
+}));

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { HeaderCard } from '../../components/HeaderCard';
+import { Screen } from '../../components/Screen';
+import { useFormats, useSelection, useStores } from '../../hooks/appContext';
+import { useConfirm } from '../../hooks/useConfirm';
+import { dotted } from '../../i18n/formats';
+import { iconSizesOf } from '../../jobs/createJob';
+import { jobsToDrop, unsavedItems } from '../../jobs/jobState';
+import type { JobRequest } from '../../jobs/model';
+import type { HeadStart } from '../../jobs/runQueue';
+import type { Navigation } from '../../navigation/routes';
+import { totalBytes } from '../../stores/selectionStore';
+
+interface Props {
+  request: JobRequest;
+  isValid: boolean;
+  takeHeadStart?(): HeadStart | undefined;
+  children: ReactNode;
+}
+
+/** The frame of Convert, Resize and Compress, and the button that starts their job. */
+export function ToolScreen({
+  request,
+  isValid,
+  takeHeadStart,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation<Navigation>();
+  const confirm = useConfirm();
+  const stores = useStores();
+  const images = useSelection(selection => selection.images);
+  const [isStarting, setStarting] = useState(false);
+  const name = t(`common.tools.${request.tool}`);
+
+  async function mayMakeRoom(): Promise<boolean> {
+    const count = unsavedItems(
+      jobsToDrop(
+        stores.jobs.getState().jobs,
+        images.length * iconSizesOf(request).length,
+      ),
+    ).length;
+    return (
+      count === 0 ||
+      confirm({
+        title: t('common.historyFull.title'),
+        message: t('common.historyFull.message', { count }),
+        confirm: t('common.historyFull.confirm'),
+        destructive: true,
+      })
+    );
+  }
+
+  async function start() {
+    setStarting(true);
+    if (await mayMakeRoom()) {
+      const jobId = await stores.jobs
+        .getState()
+        .start(request, images, takeHeadStart?.());
+      navigation.reset({
+        routes: [{ name: 'home' }, { name: 'progress', params: { jobId } }],
+      });
+    } else {
+      setStarting(false);
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <HeaderCard
+          title={name}
+          detail={dotted(
+            t('common.images', { count: images.length }),
+            formats.bytes(totalBytes(images)),
+          )}
+        />
+      }
+      footer={
+        <Button
+          label={name}
+          disabled={!isValid || isStarting}
+          onPress={start}
+        />
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
