@@ -4,6 +4,7 @@ export function readSwitches() {
   return {
     photosDenied: query.get('photos') === 'denied',
     galleryDenied: query.get('gallery') === 'denied',
+    fontScale: Number(query.get('text') ?? 100) / 100,
     hasHeicCodec: query.get('heic') !== 'off',
     memoryMegabytes: Number(query.get('memory')) || undefined,
   };

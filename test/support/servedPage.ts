@@ -5,12 +5,12 @@ import { servePage } from '../../dev/tools/servePage';
 export const testServing = (folder: string) =>
   test.extend<{}, { pageUrl: string }>({
     pageUrl: [
-      async ({}, use) => {
+      async ({}, provide) => {
         const server = await servePage(folder);
-        await use(server.url);
+        await provide(server.url);
         await server.close();
       },
       { scope: 'worker' },
     ],
-    baseURL: ({ pageUrl }, use) => use(pageUrl),
+    baseURL: ({ pageUrl }, provide) => provide(pageUrl),
   });

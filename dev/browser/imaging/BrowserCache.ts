@@ -4,6 +4,7 @@ import {
   TEMPORARY_FOLDER,
 } from '../../../src/engine/cachePath';
 import { CodedError } from '../../../src/engine/errors';
+import { STAGING_FOLDER } from '../../../src/jobs/folders';
 
 const database = createStore('snugshot', 'cache');
 const MISSING = URL.createObjectURL(new Blob());
@@ -11,8 +12,9 @@ const MISSING = URL.createObjectURL(new Blob());
 const isWithin = (folder: string, path: string) =>
   folder === '' || path === folder || path.startsWith(`${folder}/`);
 
-/** Launch sweeps temporary files, so they need not outlive the page. */
-const isLasting = (path: string) => !isWithin(TEMPORARY_FOLDER, path);
+/** What launch sweeps need not outlive the page. */
+const isLasting = (path: string) =>
+  !isWithin(TEMPORARY_FOLDER, path) && !isWithin(STAGING_FOLDER, path);
 
 /** Stands in for the phone's cache folder, and survives a reload. */
 export class BrowserCache {
@@ -47,11 +49,13 @@ export class BrowserCache {
   }
 
   list(folder: string): string[] {
+    if (folder !== '') {
+      assertCachePath(folder);
+    }
     return [...this.blobs.keys()].filter(path => isWithin(folder, path));
   }
 
   async remove(path: string): Promise<void> {
-    assertCachePath(path);
     const paths = this.list(path);
     paths.forEach(one => this.forget(one));
     if (paths.some(isLasting)) {
