@@ -151,6 +151,13 @@ it('declares no tracking and no collected data in the privacy manifest', () => {
   });
 });
 
+it("patches the collected photos out of the photo picker's privacy manifest", () => {
+  const manifest =
+    '../node_modules/react-native-image-picker/ios/PrivacyInfo.xcprivacy';
+
+  expect(plist.parse(text(manifest)).NSPrivacyCollectedDataTypes).toEqual([]);
+});
+
 describe('the asset catalogue', () => {
   const sets = entriesOf(ASSETS, /set$/);
 
