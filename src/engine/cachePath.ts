@@ -10,3 +10,9 @@ export function assertCachePath(path: string): void {
     throw new CodedError('SOURCE_MISSING', `Not a path in the cache: ${path}`);
   }
 }
+
+export const fileNameOf = (path: string) =>
+  path.slice(path.lastIndexOf('/') + 1);
+
+export const extensionOf = (path: string) =>
+  path.slice(path.lastIndexOf('.') + 1);

@@ -7,7 +7,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { CodedError } from '../../engine/errors';
+import { copyFailure } from './copyFailure';
 
 async function copyOf(uri: string): Promise<string> {
   // Each call gets a folder of its own. The real name could hold a slash.
@@ -16,10 +16,7 @@ async function copyOf(uri: string): Promise<string> {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
-    throw new CodedError(
-      copy.copyError.includes('ENOSPC') ? 'STORAGE_FULL' : 'SOURCE_MISSING',
-      copy.copyError,
-    );
+    throw copyFailure(copy.copyError);
   }
   return copy.localUri;
 }

@@ -1,11 +1,15 @@
 import type { Asset } from 'react-native-image-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { CodedError } from '../../engine/errors';
+import { copyFailure } from './copyFailure';
 
 /** With our patch, a photo that could not be read arrives without an address. */
-function copyOf({ uri, fileName }: Asset): string {
+function copyOf({
+  uri,
+  copyError = '',
+}: Asset & { copyError?: string }): string {
   if (!uri) {
-    throw new CodedError('SOURCE_MISSING', `Could not read ${fileName}`);
+    throw copyFailure(copyError);
   }
   return uri;
 }

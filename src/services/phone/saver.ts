@@ -1,17 +1,17 @@
 import type { OutgoingFile } from '../../../modules/imaging/specs/NativeImaging';
 import NativeImaging from '../../../modules/imaging/specs/NativeImaging';
+import { extensionOf, fileNameOf } from '../../engine/cachePath';
 import { CodedError } from '../../engine/errors';
 import { FORMATS, OUTPUT_FORMATS } from '../../engine/formats';
 import type { SaveService } from '../types';
 import { requestPhotoAccess } from './permissions';
 
 function outgoing(path: string): OutgoingFile {
-  const format = OUTPUT_FORMATS.find(one => path.endsWith(`.${one}`));
+  const format = OUTPUT_FORMATS.find(one => one === extensionOf(path));
   if (!format) {
     throw new CodedError('UNEXPECTED', `Not an output's name: ${path}`);
   }
-  const name = path.slice(path.lastIndexOf('/') + 1);
-  return { path, name, mimeType: FORMATS[format].mimeType };
+  return { path, name: fileNameOf(path), mimeType: FORMATS[format].mimeType };
 }
 
 export const saver: SaveService = {

@@ -79,10 +79,18 @@ describe('picking photos', () => {
 
   it('fails only the photo that could not be read', async () => {
     const images = await pickPhotos({
-      assets: [{ fileName: 'in the cloud' }, { uri: 'file:///tmp/2' }],
+      assets: [
+        { fileName: 'in the cloud' },
+        { copyError: 'write failed: ENOSPC' },
+        { uri: 'file:///tmp/2' },
+      ],
     });
 
-    expect(await copyAll(images)).toEqual(['SOURCE_MISSING', 'copied']);
+    expect(await copyAll(images)).toEqual([
+      'SOURCE_MISSING',
+      'STORAGE_FULL',
+      'copied',
+    ]);
   });
 
   it('yields nothing when dismissed', async () => {
