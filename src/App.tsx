@@ -19,6 +19,9 @@ import type { Stores } from './stores/createStores';
 import { createStores } from './stores/createStores';
 import { useIsDark } from './theme';
 
+/** Android can mount the app again in a process whose jobs are still running. */
+const launches = new WeakMap<Services, Promise<Stores>>();
+
 function LoadedApp({
   services,
   stores,
@@ -49,7 +52,9 @@ function LoadedApp({
 export function App({ services }: { services: Services }) {
   const [stores, setStores] = useState<Stores>();
   useEffect(() => {
-    void createStores(services).then(setStores);
+    const launch = launches.get(services) ?? createStores(services);
+    launches.set(services, launch);
+    void launch.then(setStores);
   }, [services]);
 
   return (

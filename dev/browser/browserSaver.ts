@@ -1,5 +1,5 @@
+import { extensionOf, fileNameOf } from '../../src/engine/cachePath';
 import { CodedError } from '../../src/engine/errors';
-import { extensionOf, fileNameOf } from '../../src/jobs/folders';
 import type { SaveService } from '../../src/services/types';
 import type { BrowserCache } from './imaging/BrowserCache';
 

@@ -1,16 +1,17 @@
 import { createImageEngine } from '../../src/engine/createImageEngine';
+import type { Primitives } from '../../src/engine/primitives';
 import type { Services } from '../../src/services/types';
 import { browserPicker } from './browserPicker';
 import { browserSaver } from './browserSaver';
-import { BrowserCache } from './imaging/BrowserCache';
-import { browserPrimitives } from './imaging/browserPrimitives';
-import type { Switches } from './switches';
+import type { BrowserCache } from './imaging/BrowserCache';
 
-export async function browserServices(switches: Switches): Promise<Services> {
-  const cache = await BrowserCache.open();
-  const native = await browserPrimitives(cache, switches);
-  let isRefused = switches.photosDenied;
-  let refusesWhenAsked = switches.galleryDenied;
+export function browserServices(
+  cache: BrowserCache,
+  native: Primitives,
+  { photosDenied = false, galleryDenied = false } = {},
+): Services {
+  let isRefused = photosDenied;
+  let refusesWhenAsked = galleryDenied;
 
   return {
     engine: createImageEngine(native),

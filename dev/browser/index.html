@@ -7,7 +7,7 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <main id="phone"></main>
+    <main id="app"></main>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

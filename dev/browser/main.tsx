@@ -3,6 +3,8 @@ import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services/types';
 import { browserServices } from './browserServices';
+import { BrowserCache } from './imaging/BrowserCache';
+import { browserPrimitives } from './imaging/browserPrimitives';
 import './page.css';
 import { readSwitches } from './switches';
 
@@ -18,11 +20,12 @@ Dimensions.get('window').fontScale = switches.fontScale;
 document.body.style.setProperty('--font-scale', String(switches.fontScale));
 
 // As on a phone, everything is at hand before the first screen.
-const [services] = await Promise.all([
-  browserServices(switches),
-  ...[...document.fonts].map(font => font.load()),
-]);
-window.adjustServices?.(services);
-createRoot(document.getElementById('phone')!).render(
-  <App services={services} />,
+await Promise.all([...document.fonts].map(font => font.load()));
+const cache = await BrowserCache.open();
+const services = browserServices(
+  cache,
+  await browserPrimitives(cache, switches),
+  switches,
 );
+window.adjustServices?.(services);
+createRoot(document.getElementById('app')!).render(<App services={services} />);

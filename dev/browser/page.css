@@ -14,36 +14,42 @@
 }
 
 html {
+  display: grid;
+  height: 100%;
+  place-items: center;
   color-scheme: light dark;
-}
-
-body {
-  display: flex;
-  height: 100dvh;
-  margin: 0;
-  align-items: center;
-  justify-content: center;
   background: light-dark(#dce3ee, #05080d);
 }
 
-#phone {
+body {
+  width: 100vw;
+  height: 100dvh;
+  margin: 0;
+}
+
+#app {
   display: flex;
-  width: 100%;
   height: 100%;
   overflow: hidden;
 }
 
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #7c889966 transparent;
+}
+
 /* Stands in for the system's text size. */
-#phone [dir='auto'],
-[role='dialog'] [dir='auto'] {
+[dir='auto'] {
   zoom: var(--font-scale);
 }
 
 @media (min-width: 900px) {
-  #phone {
+  body {
     width: 390px;
     max-height: 844px;
     border-radius: 28px;
     box-shadow: 0 24px 80px #14203340;
+    /* Keeps dialogs inside the phone too. */
+    contain: paint;
   }
 }

@@ -9,5 +9,3 @@ export function readSwitches() {
     memoryMegabytes: Number(query.get('memory')) || undefined,
   };
 }
-
-export type Switches = ReturnType<typeof readSwitches>;

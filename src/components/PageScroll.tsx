@@ -1,7 +1,7 @@
 import type { ComponentRef, ReactNode } from 'react';
-import { createContext, useCallback, useRef } from 'react';
+import { createContext, useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { metrics } from '../theme';
+import { metrics, usePalette } from '../theme';
 
 export type ViewRef = ComponentRef<typeof View>;
 
@@ -15,6 +15,10 @@ export function PageScroll({ children }: { children: ReactNode }) {
   const content = useRef<ViewRef>(null);
   const focused = useRef<ViewRef>(null);
   const viewport = useRef({ top: 0, height: 0 });
+
+  const [room, setRoom] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const { divider } = usePalette();
 
   const keepInView = useCallback((field: ViewRef | null) => {
     focused.current = field;
@@ -31,6 +35,9 @@ export function PageScroll({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       ref={scroll}
+      // A line shows where the content runs on under the footer.
+      style={contentHeight > room + 1 && { boxShadow: `0 1px 0 ${divider}` }}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
       contentContainerStyle={pageStyles.fill}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
@@ -39,6 +46,7 @@ export function PageScroll({ children }: { children: ReactNode }) {
       }
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
+        setRoom(nativeEvent.layout.height);
         keepInView(focused.current);
       }}
     >

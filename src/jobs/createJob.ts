@@ -1,12 +1,13 @@
+import type { ErrorCode } from '../engine/errors';
+import { errorCodeOf } from '../engine/errors';
 import type { ImageInfo, Preview } from '../engine/types';
 import type { Services } from '../services/types';
 import { sourcesFolder } from './folders';
-import { QUEUED, sourceFields } from './itemState';
+import { failedWith, QUEUED, sourceFields } from './itemState';
 import { keepPreview } from './keepPreview';
 import type { Job, JobRequest } from './model';
 import { shortName } from './names';
 import { RESIZE_PRESETS } from './presets';
-import { tidy } from './tidy';
 
 /** A picked copy in the staging folder. It has no `info` if it could not be read. */
 export interface StagedImage {
@@ -14,6 +15,7 @@ export interface StagedImage {
   name: string;
   info?: ImageInfo;
   thumbnail?: Preview;
+  errorCode?: ErrorCode;
 }
 
 const UNREAD: ImageInfo = {
@@ -41,10 +43,16 @@ export async function createJob(
 ): Promise<Job> {
   const id = device.randomId();
   const sources = await Promise.all(
-    images.map(async ({ path, name, info = UNREAD, thumbnail }, index) => {
+    images.map(async ({ path, name, info, thumbnail, errorCode }, index) => {
       const sourceUri = `${sourcesFolder(id)}/${index}`;
-      // A copy that cannot be moved fails its own item later, and no other.
-      await files.move(path, sourceUri).catch(() => tidy(files, path));
+      const state = await files.move(path, sourceUri).then(
+        () => QUEUED,
+        // A copy that the picker failed to make is missing for that reason.
+        error => ({
+          ...QUEUED,
+          ...failedWith(errorCode ?? errorCodeOf(error)),
+        }),
+      );
       const thumbnailUri = thumbnail
         ? await keepPreview(files, thumbnail, `${sourceUri}.thumb`)
         : null;
@@ -52,7 +60,8 @@ export async function createJob(
         sourceUri,
         thumbnailUri,
         sourceName: shortName(name),
-        ...sourceFields(info),
+        ...sourceFields(info ?? UNREAD),
+        ...state,
       };
     }),
   );
@@ -64,7 +73,6 @@ export async function createJob(
       sourceIsPreview: false,
       iconSize,
       asWebp: false,
-      ...QUEUED,
     })),
   );
   return {

@@ -1,7 +1,7 @@
+import { fileNameOf } from '../engine/cachePath';
 import type { ErrorCode } from '../engine/errors';
 import { errorCodeOf } from '../engine/errors';
 import type { SaveService } from '../services/types';
-import { fileNameOf } from './folders';
 
 export const DESTINATIONS = ['gallery', 'files', 'share'] as const;
 export type Destination = (typeof DESTINATIONS)[number];

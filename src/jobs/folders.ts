@@ -7,8 +7,3 @@ export const OUTPUTS_FOLDER = 'outputs';
 
 export const sourcesFolder = (jobId: string) => `${SOURCES_FOLDER}/${jobId}`;
 export const outputsFolder = (jobId: string) => `${OUTPUTS_FOLDER}/${jobId}`;
-
-export const fileNameOf = (path: string) =>
-  path.slice(path.lastIndexOf('/') + 1);
-export const extensionOf = (path: string) =>
-  path.slice(path.lastIndexOf('.') + 1);

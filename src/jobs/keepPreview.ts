@@ -1,6 +1,6 @@
+import { extensionOf } from '../engine/cachePath';
 import type { Preview } from '../engine/types';
 import type { FileService } from '../services/types';
-import { extensionOf } from './folders';
 import { tidy } from './tidy';
 
 /** Moves a preview to `stem` and returns its path, or null: no job fails for want of one. */

@@ -1,6 +1,6 @@
+import { fileNameOf } from '../engine/cachePath';
 import type { OutputFormat } from '../engine/formats';
 import { isPictureFormat } from '../engine/formats';
-import { fileNameOf } from './folders';
 import type { Job, JobItem } from './model';
 
 /** Well inside a file system's 255, and small enough for a full History to be stored. */

@@ -10,6 +10,7 @@ export type PresetGroup = (typeof PRESET_GROUPS)[number];
 
 export interface ResizePreset extends Size {
   group: PresetGroup;
+  isIcon?: boolean;
   /** Square sizes, each of which becomes an item. */
   multiSizes?: number[];
   /** The platform shows transparent pixels as black. */
@@ -37,9 +38,27 @@ const resizePresets = {
   'ig-tall': { group: 'social', width: 1080, height: 1440 },
   'ig-landscape': { group: 'social', width: 1080, height: 566 },
   og: { group: 'web', width: 1200, height: 630 },
-  favicon: { group: 'web', width: 48, height: 48, multiSizes: [16, 32, 48] },
-  pwa: { group: 'web', width: 512, height: 512, multiSizes: [192, 512] },
-  'apple-touch': { group: 'web', width: 180, height: 180, opaque: true },
+  favicon: {
+    group: 'web',
+    width: 48,
+    height: 48,
+    isIcon: true,
+    multiSizes: [16, 32, 48],
+  },
+  pwa: {
+    group: 'web',
+    width: 512,
+    height: 512,
+    isIcon: true,
+    multiSizes: [192, 512],
+  },
+  'apple-touch': {
+    group: 'web',
+    width: 180,
+    height: 180,
+    isIcon: true,
+    opaque: true,
+  },
 } satisfies Record<string, ResizePreset>;
 
 export type ResizePresetId = keyof typeof resizePresets;

@@ -1,11 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useStores } from '../hooks/appContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { isActive } from '../jobs/jobState';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PickerScreen } from '../screens/picker/PickerScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { showingProgress } from '../screens/progress/showingProgress';
 import { ResultScreen } from '../screens/result/ResultScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
@@ -24,8 +27,11 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 export function AppNavigator() {
   const colors = { ...DefaultTheme.colors, background: usePalette().page };
   const isMotionReduced = useReducedMotion();
+  // Mounted afresh in mid-job, the app goes back to that job.
+  const jobId = useStores().jobs.getState().jobs.find(isActive)?.id;
   return (
     <NavigationContainer
+      initialState={jobId ? showingProgress(jobId) : undefined}
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ enabled: false }}
     >

@@ -53,7 +53,7 @@ export class HistoryStorage {
   private readonly inTurn = pLimit(1);
   private latest: Job[] = [];
   /** The ended jobs as last written, to tell whether any of them changed. */
-  private written: Job[] = [];
+  private written?: Job[];
   /** Stored jobs that the app is not showing; unknown after a failed read. */
   private unseen: Job[] | undefined = [];
 
@@ -62,7 +62,9 @@ export class HistoryStorage {
   /** Newest first, and none if storage fails. */
   async load(): Promise<Job[]> {
     try {
-      return await this.read();
+      const { jobs, isSettled } = await this.read();
+      this.written = isSettled ? jobs : undefined;
+      return jobs;
     } catch {
       this.unseen = undefined;
       return [];
@@ -91,7 +93,7 @@ export class HistoryStorage {
     });
   }
 
-  private async read(): Promise<Job[]> {
+  private async read() {
     const [jobs, items, journal] = await Promise.all([
       readStored(this.storage, 'jobs', validRecords(JobSchema)),
       readStored(this.storage, 'items', validRecords(JobItemSchema)),
@@ -101,18 +103,22 @@ export class HistoryStorage {
           : { value: toRecords([]), whole: false },
       ),
     ]);
-    return fromRecords(
-      [...jobs, ...journal.jobs],
-      [...items, ...journal.items],
-    );
+    return {
+      jobs: fromRecords(
+        [...jobs, ...journal.jobs],
+        [...items, ...journal.items],
+      ),
+      isSettled: journal.jobs.length === 0,
+    };
   }
 
   private async write(jobs: Job[]): Promise<void> {
-    this.unseen ??= await this.read();
+    this.unseen ??= (await this.read()).jobs;
+    const { written } = this;
     const settled = [...jobs.filter(job => !isActive(job)), ...this.unseen];
     const isUnchanged =
-      settled.length === this.written.length &&
-      settled.every((job, i) => job === this.written[i]);
+      settled.length === written?.length &&
+      settled.every((job, i) => job === written[i]);
     const records = isUnchanged ? undefined : toRecords(settled);
     await this.storage.setMany({
       journal: JSON.stringify(toRecords(jobs.filter(isActive))),

@@ -10,28 +10,26 @@ import { laneCount } from '../jobs/runQueue';
 import { tidy } from '../jobs/tidy';
 import type { PickedImage, PickSource, Services } from '../services/types';
 
-export interface SelectedImage extends StagedImage {
-  errorCode?: ErrorCode;
-}
+export type ReadableImage = StagedImage & Required<Pick<StagedImage, 'info'>>;
 
-export type ReadableImage = SelectedImage & Required<Pick<StagedImage, 'info'>>;
-
-export const isReadable = (image: SelectedImage): image is ReadableImage =>
+export const isReadable = (image: StagedImage): image is ReadableImage =>
   Boolean(image.info && !image.errorCode);
 
-export const isBeingRead = (image: SelectedImage) =>
+export const isBeingRead = (image: StagedImage) =>
   !image.info && !image.errorCode;
 
-export const totalBytes = (images: SelectedImage[]) =>
+export const totalBytes = (images: StagedImage[]) =>
   images.reduce((sum, image) => sum + (image.info?.bytes ?? 0), 0);
 
 export interface SelectionState {
-  images: SelectedImage[];
+  images: StagedImage[];
+  /** The system's picker is open, or still copying what was picked. */
+  isPicking: boolean;
   /** How many of the last pick did not fit under the limit. */
   leftOut: number;
   pickError?: ErrorCode;
   pick(source: PickSource): Promise<void>;
-  remove(image: SelectedImage): void;
+  remove(image: StagedImage): void;
   clear(): void;
 }
 
@@ -52,12 +50,12 @@ export function createSelectionStore({
     /** Runs one step of loading a row, unless the row is gone, and says whether it succeeded. */
     async function loadStep(
       path: string,
-      step: () => Promise<Partial<SelectedImage>>,
+      step: () => Promise<Partial<StagedImage>>,
     ): Promise<boolean> {
       if (!isSelected(path)) {
         return false;
       }
-      const change: Partial<SelectedImage> = await step().catch(error => ({
+      const change: Partial<StagedImage> = await step().catch(error => ({
         errorCode: errorCodeOf(error),
       }));
       if (!isSelected(path)) {
@@ -86,12 +84,18 @@ export function createSelectionStore({
 
     return {
       images: [],
+      isPicking: false,
       leftOut: 0,
 
       async pick(source) {
         const room = () => MAX_IMAGES - get().images.length;
+        set({ isPicking: true });
         try {
           const all = await picker.pick(source, room());
+          // The user may have left while the system was copying.
+          if (!get().isPicking) {
+            return;
+          }
           const added = all.slice(0, room()).map(picked => ({
             picked,
             path: `${STAGING_FOLDER}/${device.randomId()}`,
@@ -101,6 +105,7 @@ export function createSelectionStore({
               ...get().images,
               ...added.map(({ picked, path }) => ({ name: picked.name, path })),
             ],
+            isPicking: false,
             leftOut: all.length - added.length,
             pickError: undefined,
           });
@@ -108,7 +113,7 @@ export function createSelectionStore({
             added.map(({ picked, path }) => load(picked, path)),
           );
         } catch (error) {
-          set({ pickError: errorCodeOf(error) });
+          set({ isPicking: false, pickError: errorCodeOf(error) });
         }
       },
 
@@ -125,7 +130,7 @@ export function createSelectionStore({
           files,
           ...get().images.flatMap(image => [image.path, image.thumbnail?.path]),
         );
-        set({ images: [], leftOut: 0, pickError: undefined });
+        set({ images: [], isPicking: false, leftOut: 0, pickError: undefined });
       },
     };
   });

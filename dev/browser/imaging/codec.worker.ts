@@ -1,9 +1,9 @@
 import { toByteArray } from 'base64-js';
 import { expose } from 'comlink';
 import pLimit from 'p-limit';
-import { CodedError } from '../../../src/engine/errors';
 import type { OutputFormat } from '../../../src/engine/formats';
 import { FORMATS } from '../../../src/engine/formats';
+import './codedErrors';
 import { countColours } from './countColours';
 import { decodeFile } from './decodeFile';
 import { indexPixels } from './indexPixels';
@@ -43,21 +43,14 @@ function pixelsOf(handle: number): ImageData {
 
 const codec = {
   async decode(handle: number, blob: Blob, previewEdge: number) {
-    try {
-      const { image, width, height, oriented } = await inTurn(
-        decodeFile,
-        blob,
-        previewEdge,
-      );
-      newSurface(handle, width, height).drawImage(image, 0, 0);
-      image.close();
-      return { bitmap: handle, width, height, oriented };
-    } catch (error) {
-      // Only a plain object keeps its code on the way out of a worker.
-      throw error instanceof CodedError
-        ? { code: error.code, message: error.message }
-        : error;
-    }
+    const { image, width, height, oriented } = await inTurn(
+      decodeFile,
+      blob,
+      previewEdge,
+    );
+    newSurface(handle, width, height).drawImage(image, 0, 0);
+    image.close();
+    return { bitmap: handle, width, height, oriented };
   },
 
   draw(

@@ -3,6 +3,7 @@ import { CodedError } from '../../../src/engine/errors';
 import type { Primitives } from '../../../src/engine/primitives';
 import type { BrowserCache } from './BrowserCache';
 import type { Codec } from './codec.worker';
+import './codedErrors';
 import { signatureOf } from './signature';
 
 /** A bitmap stays in the worker that decoded it, and so does all that is drawn from it. */

@@ -8,6 +8,8 @@ export interface Point {
 }
 
 const CHANNELS = ['r', 'g', 'b', 'a'] as const;
+/** Solid pixels share entries with almost solid ones, and must not turn see-through. */
+const NEARLY_SOLID = 240;
 
 export function pointOf(colour: number, weight: number): Point {
   const a = colour & 0xff;
@@ -18,12 +20,9 @@ export function pointOf(colour: number, weight: number): Point {
 export function colourOf({ r, g, b, a }: Point): number {
   const channel = (value: number) =>
     a > 0 ? Math.round((value * 255) / a) : 0;
+  const alpha = a >= NEARLY_SOLID ? 0xff : Math.round(a);
   return (
-    ((channel(r) << 24) |
-      (channel(g) << 16) |
-      (channel(b) << 8) |
-      Math.round(a)) >>>
-    0
+    ((channel(r) << 24) | (channel(g) << 16) | (channel(b) << 8) | alpha) >>> 0
   );
 }
 

@@ -6,8 +6,8 @@ import type { Encoded, Encoder, Estimator } from './types';
 interface Trial<Result> {
   quality: number;
   result: Result;
-  /** Real bytes over estimated bytes. */
-  correction: number;
+  /** Real bytes over estimated bytes, where there is an estimate. */
+  correction?: number;
 }
 
 const MAX_ENCODES = 7;
@@ -44,7 +44,7 @@ export class QualitySearch<Result extends Encoded> {
   highestFit?: Trial<Result>;
   lowestMiss?: Trial<Result>;
   private encodes = 0;
-  private readonly estimator: Estimator | null;
+  readonly estimator: Estimator | null;
   private readonly estimates = new Map<number, number>();
 
   constructor(
@@ -59,7 +59,7 @@ export class QualitySearch<Result extends Encoded> {
    * The quality most worth a real encode, or null when none is. `correction`
    * comes from another size, and serves until this one has its own.
    */
-  async nextQuality(correction: number): Promise<number | null> {
+  async nextQuality(correction = 1): Promise<number | null> {
     const { highestFit, lowestMiss, estimator } = this;
     const low = highestFit ? highestFit.quality + 1 : this.rung.minQuality;
     const high = lowestMiss ? lowestMiss.quality - 1 : MAX_QUALITY;
@@ -94,7 +94,7 @@ export class QualitySearch<Result extends Encoded> {
     const result = await this.encoder.encode(this.rung.size, quality);
     const correction = this.estimator
       ? result.bytes / (await this.estimate(this.estimator, quality))
-      : 1;
+      : undefined;
     const trial = { quality, result, correction };
     this.encodes++;
     this[result.bytes <= this.maxBytes ? 'highestFit' : 'lowestMiss'] = trial;
@@ -112,7 +112,7 @@ export class QualitySearch<Result extends Encoded> {
 
   private correctionAt(quality: number): number | undefined {
     const { highestFit: below, lowestMiss: above } = this;
-    if (!below || !above) {
+    if (!below?.correction || !above?.correction) {
       return (below ?? above)?.correction;
     }
     const share = (quality - below.quality) / (above.quality - below.quality);

@@ -4,8 +4,13 @@ import type { Encoded, Encoder } from './types';
 
 async function nextTrial<Result extends Encoded>(
   searches: QualitySearch<Result>[],
-  correction: number,
+  correction?: number,
 ) {
+  const atFloor = (search: QualitySearch<Result>) => ({
+    search,
+    quality: search.rung.minQuality,
+  });
+  const smallestSampled = searches.filter(search => search.estimator).pop();
   for (const search of searches) {
     const quality = await search.nextQuality(correction);
     if (quality !== null) {
@@ -14,12 +19,16 @@ async function nextTrial<Result extends Encoded>(
     if (search.highestFit) {
       return null;
     }
+    // Estimates that rule out every large size are worth one cheap check.
+    if (search === smallestSampled && !correction) {
+      return atFloor(search);
+    }
   }
   // Estimates alone never declare a target out of reach.
   const search = searches
     .filter(({ lowestMiss, rung }) => lowestMiss?.quality !== rung.minQuality)
     .pop();
-  return search && { search, quality: search.rung.minQuality };
+  return search && atFloor(search);
 }
 
 /**
@@ -38,9 +47,11 @@ export async function searchSize<Result extends Encoded>(
     rung => new QualitySearch(rung, maxBytes, encoder),
   );
   const results: Result[] = [];
-  for (let next = await nextTrial(searches, 1); next;) {
-    const { result, correction } = await next.search.encode(next.quality);
-    results.push(result);
+  let correction: number | undefined;
+  for (let next = await nextTrial(searches); next;) {
+    const trial = await next.search.encode(next.quality);
+    results.push(trial.result);
+    correction = trial.correction ?? correction;
     next = await nextTrial(searches, correction);
   }
   return (

@@ -73,21 +73,22 @@ export const JobRow = memo(({ job, isGone, onOpen, onDelete }: Props) => {
       overshootRight={false}
       childrenContainerStyle={styles.face}
     >
-      {/* An ordinary pressable would fire at the end of a swipe. */}
-      <RectButton
-        accessible={false}
-        underlayColor={text}
-        onPress={() => onOpen(job)}
+      <View
+        role="button"
+        {...commandable(
+          [
+            { name: 'activate' },
+            { name: 'delete', label: t('history.delete') },
+          ],
+          command => commands[command]?.(job),
+        )}
       >
-        <View
-          role="button"
-          {...commandable(
-            [
-              { name: 'activate' },
-              { name: 'delete', label: t('history.delete') },
-            ],
-            command => commands[command]?.(job),
-          )}
+        {/* An ordinary pressable would fire at the end of a swipe; this one cannot carry actions. */}
+        <RectButton
+          accessibilityRole="none"
+          importantForAccessibility="no"
+          underlayColor={text}
+          onPress={() => onOpen(job)}
         >
           <Row
             leading={<Thumbnail broken path={thumbnailOf(job)} />}
@@ -103,8 +104,8 @@ export const JobRow = memo(({ job, isGone, onOpen, onDelete }: Props) => {
             }
             trailing={!isGone && job.status === 'done' && <Chevron />}
           />
-        </View>
-      </RectButton>
+        </RectButton>
+      </View>
     </Swipeable>
   );
 });

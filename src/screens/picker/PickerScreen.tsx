@@ -15,6 +15,7 @@ import { Notice } from '../../components/Notice';
 import { pageStyles } from '../../components/PageScroll';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
 import { TileContent, TileGrid } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
 import { useFormats, useSelection, useServices } from '../../hooks/appContext';
@@ -42,12 +43,13 @@ export function PickerScreen({ navigation, route }: ScreenProps<'picker'>) {
   const formats = useFormats();
   const { card } = useCardStyles();
   const { permissions } = useServices();
-  const { images, leftOut, pickError, pick, clear } = useSelection(
+  const { images, isPicking, leftOut, pickError, pick, clear } = useSelection(
     selection => selection,
   );
   const isAccessRefused = usePhotoAccessRefused();
   const isFull = images.length === MAX_IMAGES;
-  const isReady = images.some(isReadable) && !images.some(isBeingRead);
+  const isReady =
+    !isPicking && images.some(isReadable) && !images.some(isBeingRead);
 
   useEffect(() => clear, [clear]);
 
@@ -56,6 +58,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'picker'>) {
       header={
         <HeaderCard
           title={t('picker.title')}
+          action={isPicking && <Spinner label={t('picker.reading')} />}
           detail={dotted(
             t(`common.tools.${tool}`),
             t('picker.count', { selected: images.length, ...LIMIT }),
@@ -75,7 +78,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'picker'>) {
           <Touchable
             key={source}
             style={[card, pageStyles.fill]}
-            disabled={isFull}
+            disabled={isFull || isPicking}
             onPress={() => pick(source)}
           >
             <TileContent

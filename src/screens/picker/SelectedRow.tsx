@@ -6,10 +6,10 @@ import { XIcon } from '../../components/icons';
 import { Remark, Row } from '../../components/Row';
 import { Thumbnail } from '../../components/Thumbnail';
 import { useFormats, useSelection } from '../../hooks/appContext';
-import type { SelectedImage } from '../../stores/selectionStore';
+import type { StagedImage } from '../../jobs/createJob';
 import { isBeingRead } from '../../stores/selectionStore';
 
-export const SelectedRow = memo(({ image }: { image: SelectedImage }) => {
+export const SelectedRow = memo(({ image }: { image: StagedImage }) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const remove = useSelection(selection => selection.remove);

@@ -1,10 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Icon } from '../../components/icons';
 import { ZoomInIcon } from '../../components/icons';
-import { TextButton } from '../../components/TextButton';
+import { Text } from '../../components/Text';
+import type { TouchableProps } from '../../components/Touchable';
+import { Touchable } from '../../components/Touchable';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import type { Destination } from '../../jobs/exportFiles';
 import { DESTINATIONS } from '../../jobs/exportFiles';
+import { usePalette } from '../../theme';
 import { DESTINATION_ICONS } from './destinationIcons';
+
+function Action({
+  icon: ActionIcon,
+  label,
+  ...rest
+}: TouchableProps & { icon: Icon; label: string }) {
+  const { accent } = usePalette();
+  return (
+    <Touchable
+      style={[styles.action, useIsCramped(280) && styles.half]}
+      {...rest}
+    >
+      <ActionIcon size={20} color={accent} />
+      <Text variant="label" colour={accent}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 interface Props {
   disabled: boolean;
@@ -17,7 +41,7 @@ export function ItemActions({ disabled, onExport, onCompare }: Props) {
   return (
     <View style={styles.actions}>
       {DESTINATIONS.map(destination => (
-        <TextButton
+        <Action
           key={destination}
           icon={DESTINATION_ICONS[destination]}
           label={t(`result.${destination}.short`)}
@@ -27,7 +51,7 @@ export function ItemActions({ disabled, onExport, onCompare }: Props) {
         />
       ))}
       {/* Far down a long list, the slider at the top is out of sight. */}
-      <TextButton
+      <Action
         icon={ZoomInIcon}
         label={t('result.compare.short')}
         onPress={onCompare}
@@ -40,9 +64,16 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 10,
-    marginTop: -8,
-    paddingHorizontal: 14,
+    marginTop: -4,
+    paddingHorizontal: 6,
+    paddingBottom: 4,
   },
+  action: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 5,
+  },
+  half: { flexBasis: '50%' },
 });

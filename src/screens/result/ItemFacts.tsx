@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
-import { RatioBadge } from '../../components/RatioBadge';
+import { Measurements } from '../../components/Measurements';
 import { Remark, Row } from '../../components/Row';
 import { Thumbnail } from '../../components/Thumbnail';
+import { fileNameOf } from '../../engine/cachePath';
 import { useFormats } from '../../hooks/appContext';
 import { dimensions, dotted } from '../../i18n/formats';
-import { fileNameOf } from '../../jobs/folders';
 import { outputOf } from '../../jobs/itemState';
 import type { JobItem } from '../../jobs/model';
 
@@ -23,17 +23,12 @@ export const ItemFacts = memo(
         leading={<Thumbnail broken path={item.thumbnailUri} />}
         title={output ? fileNameOf(output.path) : item.sourceName}
         detail={
-          output
-            ? dotted(
-                formats.beforeAndAfter(sourceBytes, output.bytes),
-                dimensions(output),
-              )
+          output && isOptimised
+            ? dotted(formats.bytes(output.bytes), dimensions(output))
             : undefined
         }
         badge={
-          output && !isOptimised ? (
-            <RatioBadge before={sourceBytes} after={output.bytes} />
-          ) : (
+          status !== 'done' && (
             <Badge
               tint={errorCode ? 'red' : 'grey'}
               label={t(`progress.status.${status}`)}
@@ -41,6 +36,9 @@ export const ItemFacts = memo(
           )
         }
       >
+        {output && !isOptimised && (
+          <Measurements sourceBytes={sourceBytes} output={output} />
+        )}
         {errorCode && (
           <Remark tint="red">
             {formats.error(errorCode, item.sourceFormat)}

@@ -14,6 +14,7 @@ import type { JobRequest } from '../../jobs/model';
 import type { HeadStart } from '../../jobs/runQueue';
 import type { Navigation } from '../../navigation/routes';
 import { totalBytes } from '../../stores/selectionStore';
+import { showingProgress } from '../progress/showingProgress';
 
 interface Props {
   request: JobRequest;
@@ -62,9 +63,7 @@ export function ToolScreen({
       const jobId = await stores.jobs
         .getState()
         .start(request, images, takeHeadStart?.());
-      navigation.reset({
-        routes: [{ name: 'home' }, { name: 'progress', params: { jobId } }],
-      });
+      navigation.reset(showingProgress(jobId));
     } else {
       setStarting(false);
     }

@@ -21,6 +21,7 @@ import {
 } from '../../../jobs/presets';
 import { formatLabel } from '../formatLabel';
 import { ToolScreen } from '../ToolScreen';
+import { useReadableImages } from '../useReadableImages';
 import { PresetRail } from './PresetRail';
 import { ResizeStage } from './ResizeStage';
 
@@ -33,16 +34,22 @@ const FIRST_PRESETS: Record<PresetGroup, ResizePresetId> = {
 export function ResizeScreen() {
   const { t } = useTranslation();
   const { defaultQuality: quality, keepExif } = usePrefs(prefs => prefs);
+  const images = useReadableImages();
   const [group, setGroup] = useState<PresetGroup | 'custom'>('social');
   const [presetIn, setPresetIn] = useState(FIRST_PRESETS);
   const [fitMode, setFitMode] = useState<FitMode>('cover');
-  const [targetFormat, setFormat] = useState<PictureFormat>('jpg');
+  const [chosenFormat, setFormat] = useState<PictureFormat>();
   const [padding, setPadding] = useState(TRANSPARENT);
   const width = useWholeNumber(1080, MAX_CUSTOM_SIDE);
   const height = useWholeNumber(1080, MAX_CUSTOM_SIDE);
 
   const presetId = group === 'custom' ? null : presetIn[group];
   const preset = presetId && RESIZE_PRESETS[presetId];
+  // Until the user chooses, nothing loses its transparency and no icon is a JPEG.
+  const wantsPng =
+    preset?.isIcon ||
+    images.some(({ thumbnail }) => thumbnail?.opaque === false);
+  const targetFormat = chosenFormat ?? (wantsPng ? 'png' : 'jpg');
   const allowsTransparent = targetFormat !== 'jpg' && !preset?.opaque;
   const chosen = fitMode === 'contain' ? padding : TRANSPARENT;
   const bgColor = chosen === TRANSPARENT && !allowsTransparent ? WHITE : chosen;
@@ -103,6 +110,14 @@ export function ResizeScreen() {
           onChange={setFitMode}
         />
       </Section>
+      {fitMode === 'contain' && (
+        <BackgroundChoice
+          title={t('resize.background')}
+          allowsTransparent={allowsTransparent}
+          value={padding}
+          onChange={setPadding}
+        />
+      )}
       <Section title={t('resize.format')}>
         <Segmented
           label={t('resize.format')}
@@ -112,14 +127,6 @@ export function ResizeScreen() {
           onChange={setFormat}
         />
       </Section>
-      {fitMode === 'contain' && (
-        <BackgroundChoice
-          title={t('resize.background')}
-          allowsTransparent={allowsTransparent}
-          value={padding}
-          onChange={setPadding}
-        />
-      )}
     </ToolScreen>
   );
 }

@@ -91,12 +91,10 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: metrics.touch,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginTop: -6,
   },
-  facts: { flexShrink: 1, paddingHorizontal: 14, paddingVertical: 5 },
+  facts: { flex: 1, paddingHorizontal: 14, paddingVertical: 5 },
   pager: { flexDirection: 'row', alignItems: 'center' },
   arrow: { backgroundColor: stage.ground },
 });
