@@ -15,5 +15,6 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    actionTimeout: 60_000,
   },
 });
