@@ -33,6 +33,9 @@ export interface SelectionState {
   clear(): void;
 }
 
+/** Reading waits on storage, not on a core. */
+const READS_AT_ONCE = 12;
+
 export function createSelectionStore({
   engine,
   files,
@@ -40,7 +43,7 @@ export function createSelectionStore({
   device,
 }: Services) {
   // Two lines, so that no row waits for an earlier row's thumbnail.
-  const readInTurn = pLimit(laneCount(device));
+  const readInTurn = pLimit(READS_AT_ONCE);
   const drawInTurn = pLimit(laneCount(device));
 
   return createStore<SelectionState>((set, get) => {

@@ -12,7 +12,7 @@ export async function browserPrimitives(
 ): Promise<Primitives> {
   const cores = Math.min(navigator.hardwareConcurrency, MAX_CORES);
   return {
-    ...filePrimitives(cache),
+    ...(await filePrimitives(cache)),
     // One more than the queue fills, so that previews get through.
     ...(await codecPrimitives(cache, cores + 1, hasHeicCodec)),
     coreCount: () => cores,

@@ -13,8 +13,7 @@ async function decodeJpegPreview(blob: Blob, previewEdge: number) {
     desiredHeight: side,
   });
   try {
-    const { image } = await decoder.decode();
-    return { image, width: image.displayWidth, height: image.displayHeight };
+    return (await decoder.decode()).image;
   } finally {
     decoder.close();
   }
@@ -26,12 +25,12 @@ export async function decodeFile(blob: Blob, previewEdge: number) {
   const oriented = signature !== 'webp';
   try {
     if (signature === 'jpg' && previewEdge > 0) {
-      return { ...(await decodeJpegPreview(blob, previewEdge)), oriented };
+      return { picture: await decodeJpegPreview(blob, previewEdge), oriented };
     }
-    const image = await (signature === 'heic'
+    const picture = await (signature === 'heic'
       ? decodeHeic(blob)
       : createImageBitmap(blob));
-    return { image, width: image.width, height: image.height, oriented };
+    return { picture, oriented };
   } catch (error) {
     throw error instanceof DOMException
       ? new CodedError('UNSUPPORTED_SOURCE', error.message)

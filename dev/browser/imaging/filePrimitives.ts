@@ -1,25 +1,19 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { wrap } from 'comlink';
 import { CodedError } from '../../../src/engine/errors';
 import type { FilePart, Primitives } from '../../../src/engine/primitives';
 import type { BrowserCache } from './BrowserCache';
+import type { Search } from './search.worker';
 
-const SEARCH_STEP = 4 * 1024 * 1024;
+export async function filePrimitives(cache: BrowserCache) {
+  const search = wrap<Search>(
+    new Worker(new URL('./search.worker.ts', import.meta.url), {
+      type: 'module',
+    }),
+  );
+  // Waits for the worker to load.
+  await search(new Blob(), new Uint8Array(), 0);
 
-function indexOfPattern(bytes: Uint8Array, pattern: Uint8Array): number {
-  const first = pattern[0]!;
-  for (
-    let at = bytes.indexOf(first);
-    at >= 0;
-    at = bytes.indexOf(first, at + 1)
-  ) {
-    if (pattern.every((byte, i) => bytes[at + i] === byte)) {
-      return at;
-    }
-  }
-  return -1;
-}
-
-export function filePrimitives(cache: BrowserCache) {
   const bytesOf = async (path: string, start: number, length: number) =>
     new Uint8Array(
       await cache
@@ -53,23 +47,8 @@ export function filePrimitives(cache: BrowserCache) {
     readRange: async (path, offset, length) =>
       fromByteArray(await bytesOf(path, offset, length)),
 
-    async findBytes(path, base64, offset) {
-      const pattern = toByteArray(base64);
-      for (
-        let start = offset;
-        start < cache.read(path).size;
-        start += SEARCH_STEP
-      ) {
-        const at = indexOfPattern(
-          await bytesOf(path, start, SEARCH_STEP + pattern.length),
-          pattern,
-        );
-        if (at >= 0) {
-          return start + at;
-        }
-      }
-      return -1;
-    },
+    findBytes: async (path, pattern, offset) =>
+      search(cache.read(path), toByteArray(pattern), offset),
 
     async assemble(path, parts) {
       // Copied, because a blob of slices dies with the stored files it was cut from.

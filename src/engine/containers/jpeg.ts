@@ -106,7 +106,13 @@ export async function readJpeg(file: RangeReader): Promise<Container> {
     throw damaged('A JPEG without a frame header');
   }
   const header = await file.view(frame.start, 9);
-  await findEnd(file, scanStart);
+  // Most files end with their picture, and need no search.
+  if (
+    (await file.view(file.size - 2, 2)).getUint16(0) !==
+    0xff00 + END_OF_IMAGE
+  ) {
+    await findEnd(file, scanStart);
+  }
   const app1 = segments.find(
     ({ marker, label }) => marker === APP1 && label.startsWith('Exif'),
   );

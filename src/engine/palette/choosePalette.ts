@@ -1,6 +1,7 @@
 import type { Point } from './Cluster';
 import { Cluster, colourOf, distance, meanOf, pointOf } from './Cluster';
 import type { Histogram } from './histogram';
+import { pacer } from './pacer';
 
 interface Entry {
   centre: Point;
@@ -9,33 +10,34 @@ interface Entry {
 }
 
 const PALETTE_SIZE = 256;
-const SPLITS_PER_TURN = 8;
 const REFINEMENTS = 5;
 
-/** Hermes has no JIT, so long work lets the screen draw between its steps. */
-const nextTurn = () => new Promise<void>(resolve => setTimeout(resolve, 0));
-
-async function splitInto(count: number, points: Point[]): Promise<Cluster[]> {
+async function splitInto(
+  count: number,
+  points: Point[],
+  pace: () => Promise<void>,
+): Promise<Cluster[]> {
   const clusters = [new Cluster(points)];
   for (let splits = 1; splits < count; splits++) {
     const worst = clusters.reduce((a, b) => (b.error > a.error ? b : a));
     clusters.splice(clusters.indexOf(worst), 1, ...worst.split());
-    // Splits get cheaper as clusters shrink: pause after 8, 16, 32 and so on.
-    if (Number.isInteger(Math.log2(splits / SPLITS_PER_TURN))) {
-      await nextTurn();
-    }
+    await pace();
   }
   return clusters;
 }
 
 /** One round of k-means: points go to their nearest entry, and entries to their points' mean. */
-function refine(entries: Entry[]): Entry[] {
+async function refine(
+  entries: Entry[],
+  pace: () => Promise<void>,
+): Promise<Entry[]> {
   const next = entries.map(entry => ({
     ...entry,
     former: entry.points,
     points: [] as Point[],
   }));
   for (const home of next) {
+    await pace();
     // Only an entry within twice a point's distance can be nearer to it.
     const reach =
       4 *
@@ -72,9 +74,11 @@ export async function choosePalette({
   exact,
   flat,
 }: Histogram): Promise<number[]> {
-  if (exact && swatches.length <= PALETTE_SIZE) {
-    return swatches.map(({ colour }) => colour);
+  const colours = new Set([...swatches, ...flat].map(({ colour }) => colour));
+  if (exact && colours.size <= PALETTE_SIZE) {
+    return [...colours];
   }
+  const pace = pacer();
   const points = swatches.map(({ colour, count }) => pointOf(colour, count));
   let entries: Entry[] = [
     ...flat.map(({ colour }) => ({
@@ -82,11 +86,10 @@ export async function choosePalette({
       points: [],
       pinned: true,
     })),
-    ...(await splitInto(PALETTE_SIZE - flat.length, points)),
+    ...(await splitInto(PALETTE_SIZE - flat.length, points, pace)),
   ];
   for (let round = 0; round < REFINEMENTS; round++) {
-    await nextTurn();
-    entries = refine(entries);
+    entries = await refine(entries, pace);
   }
   return [...new Set(entries.map(({ centre }) => colourOf(centre)))];
 }

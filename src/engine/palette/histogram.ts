@@ -9,7 +9,7 @@ export interface Swatch {
 }
 
 export interface Histogram {
-  /** Every pixel, in groups of close colours. */
+  /** Every pixel that is not flat, in groups of close colours. */
   swatches: Swatch[];
   /** Whether each group is a single colour. */
   exact: boolean;
@@ -61,16 +61,22 @@ export async function readHistogram(
 
   const pixels = swatches.reduce((sum, { count }) => sum + count, 0);
   const groups = new Map(
-    swatches.map(({ colour, count }) => [colour & mask, count]),
+    swatches.map(swatch => [swatch.colour & mask, swatch]),
   );
+  const groupOf = (colour: number) =>
+    groups.get(colour & mask) ?? { colour, count: 0 };
   const isFlat = ({ colour, count }: Swatch) =>
     count >= pixels * FLAT_SHARE_OF_PICTURE ||
     (count >= pixels * MIN_FLAT_SHARE &&
-      count >= (groups.get(colour & mask) ?? 0) * FLAT_SHARE_OF_GROUP);
-  const flat = runs.swatches.filter(isFlat).sort((a, b) => b.count - a.count);
-  return {
-    swatches,
-    exact: mask === EVERY_BIT,
-    flat: flat.slice(0, MAX_FLAT_COLOURS),
-  };
+      count >= groupOf(colour).count * FLAT_SHARE_OF_GROUP);
+  const flat = runs.swatches
+    .filter(isFlat)
+    .sort((a, b) => b.count - a.count)
+    .slice(0, MAX_FLAT_COLOURS);
+  // Flat colours get entries of their own, so they must not draw others to them.
+  const exact = mask === EVERY_BIT;
+  flat.forEach(
+    ({ colour, count }) => (groupOf(colour).count -= exact ? Infinity : count),
+  );
+  return { swatches: swatches.filter(({ count }) => count > 0), exact, flat };
 }

@@ -15,7 +15,7 @@ const CODECS = {
   jpg: {
     headerBytes: 700,
     seams: 1.02,
-    doubt: { atNextQuality: 0.002, elsewhere: 0.04 },
+    doubt: { atNextQuality: 0.002, elsewhere: 0.03 },
   },
   webp: {
     headerBytes: 500,

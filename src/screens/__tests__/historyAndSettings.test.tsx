@@ -14,7 +14,7 @@ test('a screen reader can delete a job, and is asked first if its images were ne
   await tap('Done');
   await tap('History');
   fireEvent(button('Convert · 1 image'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
+    nativeEvent: { actionName: 'Delete' },
   });
   await settle();
   expect(

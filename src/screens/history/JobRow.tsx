@@ -1,7 +1,6 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RectButton, Swipeable } from 'react-native-gesture-handler';
+import { Swipeable } from 'react-native-gesture-handler';
 import { commandable } from '../../components/accessibility';
 import { Badge } from '../../components/Badge';
 import { TrashIcon } from '../../components/icons';
@@ -44,18 +43,16 @@ export const JobRow = memo(({ job, isGone, onOpen, onDelete }: Props) => {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useStyles();
-  const { onPrimary, text } = usePalette();
+  const { onPrimary } = usePalette();
   const title = dotted(
     t(`common.tools.${job.tool}`),
     t('common.images', { count: job.items.length }),
   );
   const { saved } = byteTotals(job);
-  const commands: Record<string, typeof onOpen> = {
-    activate: onOpen,
-    Enter: onOpen,
-    delete: onDelete,
-    Delete: onDelete,
-  };
+  // In a browser the end of a swipe is also a press.
+  const isSliding = useRef(false);
+  const startSliding = () => (isSliding.current = true);
+  const stopSliding = () => (isSliding.current = false);
 
   const renderDelete = () => (
     <Touchable
@@ -71,41 +68,34 @@ export const JobRow = memo(({ job, isGone, onOpen, onDelete }: Props) => {
     <Swipeable
       renderRightActions={renderDelete}
       overshootRight={false}
+      onSwipeableOpenStartDrag={startSliding}
+      onSwipeableCloseStartDrag={startSliding}
+      onSwipeableOpen={stopSliding}
+      onSwipeableClose={stopSliding}
       childrenContainerStyle={styles.face}
     >
-      <View
-        role="button"
+      <Touchable
+        onPress={() => isSliding.current || onOpen(job)}
         {...commandable(
-          [
-            { name: 'activate' },
-            { name: 'delete', label: t('history.delete') },
-          ],
-          command => commands[command]?.(job),
+          [{ name: 'Delete', label: t('history.delete') }],
+          command => command === 'Delete' && onDelete(job),
         )}
       >
-        {/* An ordinary pressable would fire at the end of a swipe; this one cannot carry actions. */}
-        <RectButton
-          accessibilityRole="none"
-          importantForAccessibility="no"
-          underlayColor={text}
-          onPress={() => onOpen(job)}
-        >
-          <Row
-            leading={<Thumbnail broken path={thumbnailOf(job)} />}
-            title={title}
-            detail={dotted(
-              formats.time(job.createdAt),
-              saved !== 0 && formats.saving(saved),
-            )}
-            badge={
-              (isGone || job.status !== 'done') && (
-                <StatusBadge job={job} isGone={isGone} />
-              )
-            }
-            trailing={!isGone && job.status === 'done' && <Chevron />}
-          />
-        </RectButton>
-      </View>
+        <Row
+          leading={<Thumbnail broken path={thumbnailOf(job)} />}
+          title={title}
+          detail={dotted(
+            formats.time(job.createdAt),
+            saved !== 0 && formats.saving(saved),
+          )}
+          badge={
+            (isGone || job.status !== 'done') && (
+              <StatusBadge job={job} isGone={isGone} />
+            )
+          }
+          trailing={!isGone && job.status === 'done' && <Chevron />}
+        />
+      </Touchable>
     </Swipeable>
   );
 });
