@@ -19,7 +19,15 @@ export interface Histogram {
 
 const EVERY_BIT = 0xffffffff;
 /** From exact to three bits a channel, which cannot make more than 4,096 groups. */
-const MASKS = [EVERY_BIT, 0xf8fcf8f8, 0xf8f8f0f0, 0xf0f0f0f0, 0xe0e0e0e0];
+const MASKS = [
+  EVERY_BIT,
+  0xfefefefe,
+  0xfcfcfcfc,
+  0xf8fcf8f8,
+  0xf8f8f0f0,
+  0xf0f0f0f0,
+  0xe0e0e0e0,
+];
 const MAX_SWATCHES = 6000;
 const FLAT_RUNS = [4, 16, 64];
 const MAX_FLAT_COLOURS = 96;
