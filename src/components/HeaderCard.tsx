@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../hooks/screenRoom';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { ChevronLeftIcon } from './icons';
@@ -15,6 +16,7 @@ interface Props {
 
 export function HeaderCard({ title, detail, action }: Props) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const navigation = useNavigation();
   return (
     <Card style={styles.card}>
@@ -24,7 +26,7 @@ export function HeaderCard({ title, detail, action }: Props) {
         onPress={() => navigation.goBack()}
       />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={isCramped ? styles.ownLine : styles.text}>
           <Text variant="heading" role="heading">
             {title}
           </Text>
@@ -50,8 +52,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     columnGap: 8,
   },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
+  ownLine: { width: '100%' },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnounce } from '../hooks/useAnnounce';
 import { metrics, usePalette } from '../theme';
 import { CircleAlertIcon, CircleCheckIcon, TriangleAlertIcon } from './icons';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ export interface NoticeProps {
 export function Notice({ tint, title, message, action }: NoticeProps) {
   const { ink, fill } = usePalette().tints[tint];
   const NoticeIcon = ICONS[tint];
+  useAnnounce(title ?? message);
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: fill }]}>
       <NoticeIcon size={18} color={ink} />

@@ -3,14 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { metrics } from '../theme';
 
 /** Room around the cards, since a scroll view cuts off the ring of a chosen one. */
-const BLEED = 4;
+const BLEED = 6;
 
 /** A row of cards that scrolls sideways, out to the screen's edges. */
 export function Rail(props: ViewProps) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+
       style={styles.rail}
     >
       <View style={styles.cards} {...props} />

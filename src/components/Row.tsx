@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../hooks/useIsCramped';
+import { useIsNarrow } from '../hooks/screenRoom';
 import type { Tint } from '../theme';
 import { metrics, usePalette } from '../theme';
 import { ChevronRightIcon } from './icons';
@@ -25,7 +25,7 @@ export function Row({
   trailing,
   children,
 }: RowProps) {
-  const isBadgeBelow = useIsCramped(350);
+  const isBadgeBelow = useIsNarrow();
   return (
     <View style={styles.row}>
       {leading}

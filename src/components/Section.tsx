@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnounce } from '../hooks/useAnnounce';
 import { metrics, usePalette } from '../theme';
 import { Text } from './Text';
 
@@ -29,11 +30,8 @@ export function Note({
   isError?: boolean;
 }) {
   const { danger } = usePalette();
-  const alert = {
-    role: 'alert',
-    'aria-live': 'polite',
-    colour: danger,
-  } as const;
+  const alert = { role: 'alert', colour: danger } as const;
+  useAnnounce(isError && children);
   return (
     <Text variant="caption" style={styles.inset} {...(isError && alert)}>
       {children}

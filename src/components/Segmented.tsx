@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsCramped } from '../hooks/useIsCramped';
+import { useIsNarrow } from '../hooks/screenRoom';
 import { metrics, themedStyles } from '../theme';
 import { Choice } from './Choice';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export function Segmented<Value extends string>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
-  const wraps = useIsCramped(350);
+  const wraps = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {values.map(option => {

@@ -2,5 +2,10 @@ import { ActivityIndicator } from 'react-native';
 import { usePalette } from '../theme';
 
 export function Spinner({ label }: { label: string }) {
-  return <ActivityIndicator aria-label={label} color={usePalette().primary} />;
+  return (
+    <ActivityIndicator
+      accessibilityLabel={label}
+      color={usePalette().primary}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Children } from 'react';
 import type { ViewProps } from 'react-native';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../hooks/useIsCramped';
+import { useIsCramped } from '../hooks/screenRoom';
 import { metrics } from '../theme';
 import { useCardStyles } from './Card';
 import type { ChoiceProps } from './Choice';
@@ -52,7 +52,7 @@ export function TileContent({
 
 /** Two tiles to a row, or one when the text is large. */
 export function TileGrid({ children, ...rest }: ViewProps) {
-  const cell = useIsCramped(300) ? styles.wholeRow : styles.halfRow;
+  const cell = useIsCramped() ? styles.wholeRow : styles.halfRow;
   return (
     <View style={styles.grid} {...rest}>
       {Children.map(children, tile => (

@@ -60,4 +60,5 @@ export const adjustable = ({
     'aria-valuemin': min,
     'aria-valuemax': max,
     'aria-valuenow': value,
+    'aria-valuetext': String(value),
   }) as const;

@@ -53,8 +53,16 @@ export const isUnfinished = ({ status }: JobItem) =>
 export const hasSucceeded = (item: JobItem) =>
   item.status === 'done' || item.skipReason === 'optimised';
 
+/** These come of the file itself, and would only happen again. */
+const FINAL_ERRORS: (ErrorCode | null)[] = [
+  'DAMAGED_SOURCE',
+  'TOO_LARGE_FOR_FORMAT',
+];
+
 export const canRetry = (item: JobItem) =>
-  item.status === 'failed' || item.skipReason === 'cancelled';
+  item.status === 'failed'
+    ? !FINAL_ERRORS.includes(item.errorCode)
+    : item.skipReason === 'cancelled';
 
 export function outputOf(item: JobItem): ImageOutput | null {
   const {

@@ -54,19 +54,5 @@ export function jobsToDrop(newestFirst: Job[], incomingItems: number): Job[] {
   );
 }
 
-/** The source copies of an ended job that no retry will need. */
-export function spentSources(job?: Job): string[] {
-  const copies =
-    job && !isActive(job)
-      ? job.items.filter(item => !item.sourceIsPreview)
-      : [];
-  const needed = new Set(
-    copies.filter(item => !hasSucceeded(item)).map(item => item.sourceUri),
-  );
-  return [...new Set(copies.map(item => item.sourceUri))].filter(
-    source => !needed.has(source),
-  );
-}
-
 export const thumbnailOf = ({ items }: Job) =>
   items.find(item => item.thumbnailUri)?.thumbnailUri;

@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 import { TEMPORARY_FOLDER } from '../engine/cachePath';
 import type { StagedImage } from '../jobs/createJob';
 import { createJob } from '../jobs/createJob';
-import { PREVIEW_EDGE } from '../jobs/engineCalls';
 import type { Destination, ExportReport } from '../jobs/exportFiles';
 import { exportFiles } from '../jobs/exportFiles';
 import {
@@ -12,16 +11,14 @@ import {
   sourcesFolder,
   STAGING_FOLDER,
 } from '../jobs/folders';
-import { CANCELLED, canRetry, QUEUED } from '../jobs/itemState';
-import {
-  changeItems,
-  ended,
-  isActive,
-  jobsToDrop,
-  spentSources,
-} from '../jobs/jobState';
-import { keepPreview } from '../jobs/keepPreview';
+import { CANCELLED, canRetry, hasSucceeded, QUEUED } from '../jobs/itemState';
+import { changeItems, ended, isActive, jobsToDrop } from '../jobs/jobState';
 import type { Job, JobItem, JobRequest } from '../jobs/model';
+import {
+  overdueSources,
+  replaceWithPreviews,
+  spentSources,
+} from '../jobs/releaseSources';
 import type { HeadStart } from '../jobs/runQueue';
 import { runQueue } from '../jobs/runQueue';
 import { tidy } from '../jobs/tidy';
@@ -54,15 +51,21 @@ export interface JobsState {
   clearAll(): Promise<void>;
 }
 
+interface Run {
+  controller: AbortController;
+  /** A finished item that is being redone, to fall back on. */
+  redone?: JobItem;
+}
+
 export async function createJobsStore(services: Services) {
-  const { engine, files, saver, storage } = services;
+  const { files, saver, storage } = services;
   const history = new HistoryStorage(storage);
   const stored = await history.load();
-  const runs = new Map<string, AbortController>();
-  const releasing = new Set<string>();
+  const runs = new Map<string, Run>();
 
   return createStore<JobsState>((set, get) => {
-    const find = (jobId: string) => get().jobs.find(job => job.id === jobId);
+    const findEnded = (jobId: string) =>
+      get().jobs.find(job => job.id === jobId && !isActive(job));
     const removeFiles = (jobId: string) =>
       tidy(files, sourcesFolder(jobId), outputsFolder(jobId));
 
@@ -80,9 +83,36 @@ export async function createJobsStore(services: Services) {
     const update = (jobId: string, change: (job: Job) => Job) =>
       setJobs(get().jobs.map(job => (job.id === jobId ? change(job) : job)));
 
-    async function run(job: Job, headStart?: HeadStart) {
+    function end(jobId: string, unfinished?: Partial<JobItem>) {
+      const { controller, redone } = runs.get(jobId) ?? {};
+      controller?.abort();
+      runs.delete(jobId);
+      update(jobId, job =>
+        ended(redone ? settleRedo(job, redone) : job, unfinished),
+      );
+    }
+
+    function settleRedo(job: Job, earlier: JobItem): Job {
+      const redo = job.items.find(item => item.id === earlier.id) ?? earlier;
+      if (!hasSucceeded(redo)) {
+        return changeItems(job, item => item === redo, {
+          ...earlier,
+          errorCode: redo.errorCode,
+        });
+      }
+      void tidy(
+        files,
+        redo.outputUri === earlier.outputUri ? null : earlier.outputUri,
+      );
+      return job;
+    }
+
+    async function run(
+      job: Job,
+      { headStart, redone }: { headStart?: HeadStart; redone?: JobItem } = {},
+    ) {
       const controller = new AbortController();
-      runs.set(job.id, controller);
+      runs.set(job.id, { controller, redone });
       update(job.id, () => ({ ...job, status: 'running' }));
       await runQueue(services, job, {
         signal: controller.signal,
@@ -93,25 +123,16 @@ export async function createJobsStore(services: Services) {
           ),
       });
       if (!controller.signal.aborted) {
-        runs.delete(job.id);
-        update(job.id, ended);
+        end(job.id);
       }
     }
 
-    function runAgain(
-      jobId: string,
-      which: (item: JobItem) => boolean,
-      change?: Partial<JobItem>,
-    ) {
-      const job = find(jobId);
-      if (job && !isActive(job)) {
-        void tidy(
-          files,
-          ...job.items.filter(which).map(item => item.outputUri),
-        );
-        void run(changeItems(job, which, { ...QUEUED, ...change }));
-      }
-    }
+    const release = (sources: string[]) =>
+      replaceWithPreviews(services, sources, source =>
+        get().jobs.some(job => source.startsWith(sourcesFolder(job.id))),
+      );
+
+    void overdueSources(services, stored).then(release);
 
     return {
       jobs: stored,
@@ -122,20 +143,31 @@ export async function createJobsStore(services: Services) {
         const dropped = jobsToDrop(get().jobs, job.items.length);
         setJobs([job, ...get().jobs.filter(other => !dropped.includes(other))]);
         dropped.forEach(({ id }) => removeFiles(id));
-        void run(job, headStart);
+        void run(job, { headStart });
         return job.id;
       },
 
-      cancel(jobId) {
-        runs.get(jobId)?.abort();
-        runs.delete(jobId);
-        update(jobId, job => ended(job, CANCELLED));
+      cancel: jobId => end(jobId, CANCELLED),
+
+      retry(jobId) {
+        const job = findEnded(jobId);
+        if (job) {
+          void run(changeItems(job, canRetry, QUEUED));
+        }
       },
 
-      retry: jobId => runAgain(jobId, canRetry),
-
-      redoAsWebp: ({ id, jobId }) =>
-        runAgain(jobId, item => item.id === id, { asWebp: true }),
+      redoAsWebp(redone) {
+        const job = findEnded(redone.jobId);
+        if (job) {
+          void run(
+            changeItems(job, item => item.id === redone.id, {
+              ...QUEUED,
+              asWebp: true,
+            }),
+            { redone },
+          );
+        }
+      },
 
       async exportTo(destination, jobId, paths) {
         const outcome = await exportFiles(saver, destination, paths);
@@ -154,42 +186,16 @@ export async function createJobsStore(services: Services) {
       },
 
       async releaseSources(jobId) {
-        if (releasing.has(jobId)) {
-          return;
-        }
-        releasing.add(jobId);
-        // Previews take a while, and meanwhile the job may be retried or deleted.
-        const isSpent = (source: string) =>
-          spentSources(find(jobId)).includes(source);
-        const previews = new Map<string, string | null>();
-        for (const source of spentSources(find(jobId))) {
-          if (isSpent(source)) {
-            previews.set(
-              source,
-              await keepPreview(
-                files,
-                engine.previewDecode(source, PREVIEW_EDGE),
-                `${source}.preview`,
-              ),
-            );
-          }
-        }
-        const released = [...previews.keys()].filter(isSpent);
-        if (released.length > 0) {
-          const swap = (job: Job, source: string) =>
-            changeItems(job, item => item.sourceUri === source, {
-              sourceUri: previews.get(source) ?? source,
+        const finished = findEnded(jobId);
+        const sources = finished ? spentSources(finished) : [];
+        if (sources.length > 0) {
+          update(jobId, job =>
+            changeItems(job, item => sources.includes(item.sourceUri), {
               sourceIsPreview: true,
-            });
-          update(jobId, job => released.reduce(swap, job));
+            }),
+          );
+          await release(sources);
         }
-        await tidy(
-          files,
-          ...[...previews].map(([source, preview]) =>
-            released.includes(source) ? source : preview,
-          ),
-        );
-        releasing.delete(jobId);
       },
 
       remove(jobId) {

@@ -121,3 +121,20 @@ test('a misnamed file is read by its bytes, and one too large for memory fails a
   await app.tap('Retry 1 image');
   await app.sees('canyon-convert.webp');
 });
+
+test('a double tap on Next does not start the job', async ({ app, page }) => {
+  await page.clock.install();
+  await app.open();
+  await app.tap(/^Convert/);
+  await app.add([LOGO]);
+  await app.button('Next').click({ trial: true });
+  const { x, y } = await app.button('Next').boundingBox();
+  await page.clock.pauseAt(Date.now() + 600_000);
+  for (const pause of [200, 1000]) {
+    await page.mouse.click(x + 50, y + 20);
+    await page.clock.runFor(pause);
+    await app.sees('Convert to');
+  }
+  expect(await app.cachedFiles('jobs')).toEqual([]);
+  await expect(app.button('Convert')).toBeEnabled();
+});

@@ -4,10 +4,14 @@ import { App } from '../../src/App';
 import { fakeImage } from '../fakes/FakeFiles';
 import { fakeServices } from '../fakes/fakeServices';
 
-/** Lets stores, effects and short timers run. */
-export async function settle(milliseconds = 5) {
-  for (const wait of [milliseconds, 5, 5]) {
-    await act(() => new Promise(resolve => setTimeout(resolve, wait)));
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+/** Lets stores, effects and the timers that they start run. */
+export async function settle() {
+  for (let round = 0; round < 3; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(450));
   }
 }
 
@@ -24,6 +28,7 @@ export const choose = (name: string | RegExp) => press('radio', name);
 
 /** The whole app on fakes, as an Android phone with motion reduced would show it. */
 export async function renderApp(services = fakeServices()) {
+  jest.useFakeTimers();
   jest.replaceProperty(Platform, 'OS', 'android');
   jest
     .spyOn(AccessibilityInfo, 'isReduceMotionEnabled')

@@ -24,7 +24,7 @@ test('shows each item as it goes, then moves on to Result', async () => {
       .map(badge => badge.props.children),
   ).toEqual(['Done', 'Failed', 'Processing', 'Processing', 'Queued']);
   release();
-  await settle(40);
+  await settle();
   expect(screen.getByText('Converted to JPG')).toBeOnTheScreen();
   expect(screen.getByText(/isn't enough free memory/)).toBeOnTheScreen();
 });

@@ -65,6 +65,15 @@ describe('Resize', () => {
     });
   });
 
+  test('does not default to JPEG while a thumbnail could still show transparency', async () => {
+    const app = await renderApp();
+    jest
+      .spyOn(app.engine, 'previewDecode')
+      .mockReturnValueOnce(new Promise(() => {}));
+    await app.run('Resize', [fakeImage('logo.png', { format: 'png' })]);
+    expect(app.engine.calls[0].options.format).toBe('png');
+  });
+
   test('makes the Apple touch icon an opaque PNG', async () => {
     const app = await renderApp();
     await app.prepare('Resize', ['a.png']);

@@ -6,7 +6,7 @@ import { Badge } from '../../components/Badge';
 import { ChevronsLeftRightIcon } from '../../components/icons';
 import type { Rect, Size } from '../../engine/geometry';
 import { useFormats } from '../../hooks/appContext';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCramped } from '../../hooks/screenRoom';
 import { dotted } from '../../i18n/formats';
 import { metrics, stage } from '../../theme';
 import type { Comparison, Side } from './comparison';
@@ -30,7 +30,7 @@ const shifted = (translateX: Animated.AnimatedInterpolation<number>) => ({
 export function SplitView({ comparison, room, frame, divider, motion }: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const isCramped = useIsCramped(300);
+  const isCramped = useIsCramped();
   const picture = (side: Side) => (
     <Animated.View style={[StyleSheet.absoluteFill, motion]}>
       <SidePicture

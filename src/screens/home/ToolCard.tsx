@@ -7,7 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Chevron } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCramped } from '../../hooks/screenRoom';
 import type { Tool } from '../../jobs/model';
 
 const EMBLEMS: Record<Tool, Emblem> = {
@@ -18,7 +18,7 @@ const EMBLEMS: Record<Tool, Emblem> = {
 
 export function ToolCard({ tool, onPress }: { tool: Tool; onPress(): void }) {
   const { t } = useTranslation();
-  const isStacked = useIsCramped(250);
+  const isStacked = useIsCramped();
   return (
     <Touchable
       style={[useCardStyles().card, styles.card, !isStacked && styles.inRow]}

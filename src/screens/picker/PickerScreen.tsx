@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useCardStyles } from '../../components/Card';
@@ -19,6 +18,7 @@ import { Spinner } from '../../components/Spinner';
 import { TileContent, TileGrid } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
 import { useFormats, useSelection, useServices } from '../../hooks/appContext';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { dotted } from '../../i18n/formats';
 import { MAX_IMAGES } from '../../jobs/presets';
 import type { ScreenProps } from '../../navigation/routes';
@@ -51,7 +51,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'picker'>) {
   const isReady =
     !isPicking && images.some(isReadable) && !images.some(isBeingRead);
 
-  useEffect(() => clear, [clear]);
+  useOnLeave(clear);
 
   return (
     <Screen

@@ -1,19 +1,15 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useJob, useJobs } from '../../hooks/appContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useHaptics } from '../../hooks/useHaptics';
-import { isUnfinished } from '../../jobs/itemState';
 import { isActive } from '../../jobs/jobState';
 import type { ScreenProps } from '../../navigation/routes';
-import { ProgressBar } from './ProgressBar';
+import { ProgressCard } from './ProgressCard';
 import { ProgressRow } from './ProgressRow';
 
 export function ProgressScreen({ navigation, route }: ScreenProps<'progress'>) {
@@ -51,22 +47,9 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'progress'>) {
   if (!job) {
     return null;
   }
-  const count = {
-    done: job.items.filter(item => !isUnfinished(item)).length,
-    total: job.items.length,
-  };
-  const doing = t(`progress.doing.${job.tool}`);
   return (
     <Screen
-      header={
-        <Card style={styles.summary}>
-          <Text variant="caption">{doing}</Text>
-          <Text variant="title" role="heading" aria-live="polite">
-            {t('common.doneOf', count)}
-          </Text>
-          <ProgressBar label={doing} {...count} />
-        </Card>
-      }
+      header={<ProgressCard job={job} />}
       footer={
         <Button
           kind="secondary"
@@ -83,5 +66,3 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'progress'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ summary: { marginTop: 8, padding: 24 } });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCramped } from '../../hooks/screenRoom';
 import type { Destination } from '../../jobs/exportFiles';
 import { DESTINATIONS } from '../../jobs/exportFiles';
 import type { JobItem } from '../../jobs/model';
@@ -17,11 +17,14 @@ interface Props {
 
 export function ExportBar({ items, disabled, onExport }: Props) {
   const { t } = useTranslation();
-  const isStacked = useIsCramped(240);
+  const isStacked = useIsCramped();
   // Icons are files for a website, and most galleries refuse them.
   const main = items.some(item => item.outputFormat === 'ico')
     ? 'files'
     : 'gallery';
+  const isSaved = items.every(item =>
+    main === 'gallery' ? item.savedToGallery : item.exported,
+  );
   const action = (destination: Destination) => ({
     label: t(`result.${destination}.${items.length > 1 ? 'all' : 'single'}`),
     disabled,
@@ -31,6 +34,7 @@ export function ExportBar({ items, disabled, onExport }: Props) {
     <View style={styles.bar}>
       <Button
         {...action(main)}
+        kind={isSaved ? 'secondary' : 'primary'}
         style={isStacked ? styles.wholeRow : styles.rest}
       />
       {DESTINATIONS.filter(destination => destination !== main).map(

@@ -5,7 +5,7 @@ import { ZoomInIcon } from '../../components/icons';
 import { Text } from '../../components/Text';
 import type { TouchableProps } from '../../components/Touchable';
 import { Touchable } from '../../components/Touchable';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCramped } from '../../hooks/screenRoom';
 import type { Destination } from '../../jobs/exportFiles';
 import { DESTINATIONS } from '../../jobs/exportFiles';
 import { usePalette } from '../../theme';
@@ -18,10 +18,7 @@ function Action({
 }: TouchableProps & { icon: Icon; label: string }) {
   const { accent } = usePalette();
   return (
-    <Touchable
-      style={[styles.action, useIsCramped(280) && styles.half]}
-      {...rest}
-    >
+    <Touchable style={[styles.action, useIsCramped() && styles.half]} {...rest}>
       <ActionIcon size={20} color={accent} />
       <Text variant="label" colour={accent}>
         {label}
@@ -33,7 +30,7 @@ function Action({
 interface Props {
   disabled: boolean;
   onExport(destination: Destination): void;
-  onCompare(): void;
+  onCompare?(): void;
 }
 
 export function ItemActions({ disabled, onExport, onCompare }: Props) {
@@ -51,11 +48,13 @@ export function ItemActions({ disabled, onExport, onCompare }: Props) {
         />
       ))}
       {/* Far down a long list, the slider at the top is out of sight. */}
-      <Action
-        icon={ZoomInIcon}
-        label={t('result.compare.short')}
-        onPress={onCompare}
-      />
+      {onCompare && (
+        <Action
+          icon={ZoomInIcon}
+          label={t('result.compare.short')}
+          onPress={onCompare}
+        />
+      )}
     </View>
   );
 }

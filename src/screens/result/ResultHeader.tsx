@@ -6,7 +6,7 @@ import { ChevronLeftIcon } from '../../components/icons';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useFormats } from '../../hooks/appContext';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsNarrow } from '../../hooks/screenRoom';
 import type { Job } from '../../jobs/model';
 import type { Navigation } from '../../navigation/routes';
 import { headlineOf, summaryOf } from './describeResult';
@@ -18,7 +18,7 @@ export function ResultHeader({ job }: { job: Job }) {
   const cameFromHistory = useNavigationState(({ routes }) =>
     routes.some(({ name }) => name === 'history'),
   );
-  const isCramped = useIsCramped(cameFromHistory ? 400 : 350);
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.header}>
       {cameFromHistory && (
@@ -30,7 +30,7 @@ export function ResultHeader({ job }: { job: Job }) {
         />
       )}
       <View style={styles.text}>
-        <Text variant={isCramped ? 'heading' : 'title'} role="heading">
+        <Text variant={isNarrow ? 'heading' : 'title'} role="heading">
           {headlineOf(job, t, formats)}
         </Text>
         <Text variant="caption">{summaryOf(job, t, formats)}</Text>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,8 +9,9 @@ import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { useJob, useJobs } from '../../hooks/appContext';
-import { useIsOutputGone } from '../../hooks/useCachedFiles';
-import { outputsFolder } from '../../jobs/folders';
+import { useCachedFiles, useIsOutputGone } from '../../hooks/useCachedFiles';
+import { useOnLeave } from '../../hooks/useOnLeave';
+import { outputsFolder, sourcesFolder } from '../../jobs/folders';
 import { canRetry } from '../../jobs/itemState';
 import type { JobItem } from '../../jobs/model';
 import type { ScreenProps } from '../../navigation/routes';
@@ -32,6 +33,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
     jobs => jobs,
   );
   const isGone = useIsOutputGone(outputsFolder(jobId));
+  const sources = useCachedFiles(sourcesFolder(jobId));
   const { exportItems, isBusy, notice } = useExport(jobId);
   const [chosenId, setChosenId] = useState<string>();
 
@@ -43,17 +45,13 @@ export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
     [job, chosen],
   );
 
-  useEffect(
-    () => () => {
-      void releaseSources(jobId);
-    },
-    [releaseSources, jobId],
-  );
+  useOnLeave(() => releaseSources(jobId));
 
   if (!job) {
     return null;
   }
   const retryCount = job.items.filter(canRetry).length;
+  const canCompare = (item: JobItem) => sources?.has(item.sourceUri) ?? true;
   const enlarge = (item: JobItem) =>
     navigation.navigate('compare', { jobId, itemId: item.id });
   const showProgress = () => navigation.replace('progress', { jobId });
@@ -90,7 +88,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
           <ItemActions
             disabled={isBusy}
             onExport={destination => exportItems(destination, [item])}
-            onCompare={() => enlarge(item)}
+            onCompare={canCompare(item) ? () => enlarge(item) : undefined}
           />
         )}
       </View>
@@ -119,7 +117,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
       {!chosen && job.items.some(isGone) && (
         <Notice tint="amber" {...t('result.gone', { returnObjects: true })} />
       )}
-      {chosen && comparison && (
+      {chosen && comparison && canCompare(chosen) && (
         <CompareSlider
           comparison={comparison}
           onEnlarge={() => enlarge(chosen)}

@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import type { NoticeProps } from '../../components/Notice';
 import type { ErrorCode } from '../../engine/errors';
 import { useFormats, useJobs, useServices } from '../../hooks/appContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import type { Destination } from '../../jobs/exportFiles';
 import type { JobItem } from '../../jobs/model';
 
@@ -20,9 +20,7 @@ export function useExport(jobId: string) {
   const { permissions } = useServices();
   const exportTo = useJobs(jobs => jobs.exportTo);
   const [notice, setNotice] = useState<NoticeProps>();
-  const [isBusy, setBusy] = useState(false);
-  // State would be a render too late for the second of two quick taps.
-  const isExporting = useRef(false);
+  const [isBusy, runAlone] = useOneAtATime();
 
   useEffect(() => {
     const timer =
@@ -35,7 +33,6 @@ export function useExport(jobId: string) {
   function tell(tint: 'green' | 'red', message: string) {
     setNotice({ tint, message });
     playHaptic(tint === 'green' ? 'success' : 'warning');
-    AccessibilityInfo.announceForAccessibility(message);
   }
 
   async function explain(errorCode: ErrorCode, left: string[]) {
@@ -86,19 +83,16 @@ export function useExport(jobId: string) {
       : unsaved;
   }
 
-  async function exportItems(destination: Destination, items: JobItem[]) {
-    if (isExporting.current) {
-      return;
-    }
-    setBusy((isExporting.current = true));
-    setNotice(undefined);
-    const wanted =
-      destination === 'gallery' ? await withoutDoubles(items) : items;
-    await send(
-      destination,
-      wanted.flatMap(item => item.outputUri ?? []),
-    ).finally(() => setBusy((isExporting.current = false)));
-  }
+  const exportItems = (destination: Destination, items: JobItem[]) =>
+    runAlone(async () => {
+      setNotice(undefined);
+      const wanted =
+        destination === 'gallery' ? await withoutDoubles(items) : items;
+      await send(
+        destination,
+        wanted.flatMap(item => item.outputUri ?? []),
+      );
+    });
 
   return { exportItems, isBusy, notice };
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { HeaderCard } from '../../components/HeaderCard';
 import { Screen } from '../../components/Screen';
 import { useFormats, useSelection, useStores } from '../../hooks/appContext';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { dotted } from '../../i18n/formats';
 import { iconSizesOf } from '../../jobs/createJob';
 import { jobsToDrop, unsavedItems } from '../../jobs/jobState';
@@ -36,8 +37,19 @@ export function ToolScreen({
   const confirm = useConfirm();
   const stores = useStores();
   const images = useSelection(selection => selection.images);
-  const [isStarting, setStarting] = useState(false);
+  const [isStarting, runAlone] = useOneAtATime();
+  const hasStarted = useRef(false);
   const name = t(`common.tools.${request.tool}`);
+
+  // Not sooner, or the screen would empty while it slides away.
+  useEffect(
+    () => () => {
+      if (hasStarted.current) {
+        stores.selection.getState().clear();
+      }
+    },
+    [stores],
+  );
 
   async function mayMakeRoom(): Promise<boolean> {
     const count = unsavedItems(
@@ -58,14 +70,12 @@ export function ToolScreen({
   }
 
   async function start() {
-    setStarting(true);
-    if (await mayMakeRoom()) {
+    if (!hasStarted.current && (await mayMakeRoom())) {
+      hasStarted.current = true;
       const jobId = await stores.jobs
         .getState()
         .start(request, images, takeHeadStart?.());
       navigation.reset(showingProgress(jobId));
-    } else {
-      setStarting(false);
     }
   }
 
@@ -84,7 +94,7 @@ export function ToolScreen({
         <Button
           label={name}
           disabled={!isValid || isStarting}
-          onPress={start}
+          onPress={() => runAlone(start)}
         />
       }
     >

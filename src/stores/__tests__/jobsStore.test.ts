@@ -113,3 +113,39 @@ test('deleting a job leaves none of its files, even while its previews are being
     kept,
   ]);
 });
+
+test('sources that the app was killed before releasing are released at launch', async () => {
+  const killed = await launchStores();
+  const id = await killed.start(['a', 'b']);
+  jest
+    .spyOn(killed.engine, 'previewDecode')
+    .mockReturnValueOnce(new Promise(() => {}));
+  killed.jobs().releaseSources(id);
+  await idle();
+  const names = () =>
+    killed.files.paths('jobs').map(path => killed.files.read(path).name);
+  expect(names()).toContain('b');
+
+  await launchStores(killed.services);
+  await idle();
+  expect(new Set(names())).toEqual(new Set(['preview']));
+});
+
+test.each(['cancelled', 'failed'])(
+  'a switch to WebP that is %s keeps the PNG',
+  async ending => {
+    const app = await launchStores();
+    const id = await app.start([fakeImage('a', { format: 'png' })]);
+    const [png] = app.newest().items;
+    app.engine.failures.set('a', 'STORAGE_FULL');
+    app.jobs().redoAsWebp(png);
+    if (ending === 'cancelled') {
+      app.jobs().cancel(id);
+    }
+    await idle();
+    expect(app.newest().items).toEqual([
+      { ...png, errorCode: ending === 'failed' ? 'STORAGE_FULL' : null },
+    ]);
+    expect(app.files.paths('outputs')).toEqual([png.outputUri]);
+  },
+);

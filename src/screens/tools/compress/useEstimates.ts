@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import type { ErrorCode } from '../../../engine/errors';
 import { errorCodeOf } from '../../../engine/errors';
@@ -23,6 +24,8 @@ export function useEstimates(
 ) {
   const services = useServices();
   const [estimates] = useState(() => new Estimates(services));
+  // One at a time, so that settings passed over on the way are never measured.
+  const [inTurn] = useState(() => pLimit(1));
   const [latest, setLatest] = useState<{
     path: string;
     settings: typeof settings;
@@ -44,6 +47,9 @@ export function useEstimates(
     const show = (estimate: Estimate) =>
       isCurrent && setLatest({ path, settings, estimate });
     const measure = async () => {
+      if (!isCurrent) {
+        return;
+      }
       const pixels = await estimates.get(path, {
         ...settings,
         prefer: 'pixels',
@@ -57,14 +63,15 @@ export function useEstimates(
       }
     };
     const timer = setTimeout(
-      () => measure().catch(error => show({ errorCode: errorCodeOf(error) })),
+      () =>
+        inTurn(measure).catch(error => show({ errorCode: errorCodeOf(error) })),
       settings.presetId === 'custom' ? SETTLE_MS : 0,
     );
     return () => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [estimates, path, settings]);
+  }, [estimates, inTurn, path, settings]);
 
   const isFresh =
     latest && latest.path === path && latest.settings === settings;

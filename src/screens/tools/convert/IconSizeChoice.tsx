@@ -4,7 +4,7 @@ import { Note, Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { ChoiceCard } from '../../../components/Tile';
 import { ICO_SIZES } from '../../../engine/formats';
-import { useIsCramped } from '../../../hooks/useIsCramped';
+import { useIsNarrow } from '../../../hooks/screenRoom';
 import { metrics } from '../../../theme';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 export function IconSizeChoice({ sizes, onChange }: Props) {
   const { t } = useTranslation();
-  const isCramped = useIsCramped(350);
+  const isNarrow = useIsNarrow();
   const toggle = (size: number) =>
     onChange(ICO_SIZES.filter(one => sizes.includes(one) !== (one === size)));
   return (
@@ -30,7 +30,7 @@ export function IconSizeChoice({ sizes, onChange }: Props) {
             role="checkbox"
             checked={sizes.includes(size)}
             onPress={() => toggle(size)}
-            style={[styles.size, isCramped && styles.third]}
+            style={[styles.size, isNarrow && styles.third]}
           >
             <Text variant="strong" centred>
               {size}

@@ -12,7 +12,7 @@ import { usePreview } from '../../../hooks/usePreview';
 import type { ReadableImage } from '../../../stores/selectionStore';
 import { stage } from '../../../theme';
 
-const PREVIEW_EDGE = 900;
+const STAGE_EDGE = 900;
 const MARGIN = 10;
 
 export interface FitPreviewProps {
@@ -29,7 +29,7 @@ export function FitPreview({
   fit,
   background,
 }: FitPreviewProps & { image: ReadableImage; room: Size }) {
-  const preview = usePreview(image.path, PREVIEW_EDGE) ?? image.thumbnail;
+  const preview = usePreview(image.path, STAGE_EDGE) ?? image.thumbnail;
   const pictureInTarget = projected(
     whole(image.info),
     fitPlacement(image.info, target, fit),
@@ -50,7 +50,7 @@ export function FitPreview({
 
   return (
     <>
-      <View style={[placedAt(frame), { backgroundColor: background }]}>
+      <View style={[placedAt(onStage.to), { backgroundColor: background }]}>
         {background === TRANSPARENT && <Checkerboard />}
       </View>
       {preview && (

@@ -19,6 +19,7 @@ import {
   RESIZE_PRESET_IDS,
   RESIZE_PRESETS,
 } from '../../../jobs/presets';
+import type { ReadableImage } from '../../../stores/selectionStore';
 import { formatLabel } from '../formatLabel';
 import { ToolScreen } from '../ToolScreen';
 import { useReadableImages } from '../useReadableImages';
@@ -30,6 +31,12 @@ const FIRST_PRESETS: Record<PresetGroup, ResizePresetId> = {
   social: 'ig-post',
   web: 'og',
 };
+
+/** Only its thumbnail tells for sure, and that may not have arrived. */
+const mayBeTransparent = ({ info, thumbnail }: ReadableImage) =>
+  thumbnail
+    ? !thumbnail.opaque
+    : info.format !== 'jpg' && info.format !== 'heic';
 
 export function ResizeScreen() {
   const { t } = useTranslation();
@@ -46,9 +53,7 @@ export function ResizeScreen() {
   const presetId = group === 'custom' ? null : presetIn[group];
   const preset = presetId && RESIZE_PRESETS[presetId];
   // Until the user chooses, nothing loses its transparency and no icon is a JPEG.
-  const wantsPng =
-    preset?.isIcon ||
-    images.some(({ thumbnail }) => thumbnail?.opaque === false);
+  const wantsPng = preset?.isIcon || images.some(mayBeTransparent);
   const targetFormat = chosenFormat ?? (wantsPng ? 'png' : 'jpg');
   const allowsTransparent = targetFormat !== 'jpg' && !preset?.opaque;
   const chosen = fitMode === 'contain' ? padding : TRANSPARENT;
