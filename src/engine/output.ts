@@ -61,7 +61,11 @@ export async function withKeptExif(
   const exif =
     keepExif &&
     source.exif &&
-    (await carriedExif(source.file, source.exif, output, UPRIGHT));
+    (await carriedExif(source.file, source.exif, {
+      ...output,
+      orientation: UPRIGHT,
+      isSrgb: true,
+    }));
   if (!exif) {
     return output;
   }
@@ -89,7 +93,7 @@ export async function cleanCopy({
   const storedSize = uprightSize(info, orientation);
   const parts = await source.rewrite(
     keepExif && exif
-      ? await carriedExif(file, exif, storedSize, orientation)
+      ? await carriedExif(file, exif, { ...storedSize, orientation })
       : orientationOnly(orientation),
   );
   return {

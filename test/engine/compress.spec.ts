@@ -169,6 +169,14 @@ test.describe('a PNG that keeps its format', () => {
     expect(warning).toBe('TRY_WEBP');
   });
 
+  test('keeps an even, slight transparency', async ({ engine }) => {
+    const source = open(CANYON).resize(300).ensureAlpha(0.95).png().toBuffer();
+    const { channels } = await open(
+      (await engine.compress(source, { maxBytes: 1024 })).file,
+    ).stats();
+    expect(channels[3]).toMatchObject({ min: 242, max: 242 });
+  });
+
   test('keeps soft transparency, with clear pixels clear and solid ones solid', async ({
     engine,
   }) => {

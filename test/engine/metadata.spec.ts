@@ -47,6 +47,7 @@ for (const name of ['tagged.jpg', 'tagged.png', 'tagged.webp', 'tagged.heic']) {
       expect(await exifOf(file)).toMatchObject({
         latitude: 46.45,
         Orientation: 1,
+        ColorSpace: 1,
         ExifImageWidth: 81,
         ExifImageHeight: 50,
       });

@@ -103,3 +103,23 @@ test('a limit on the long edge applies to a rotated photo as it is seen', async 
   expect(await shapeOf(file)).toBe('webp 1024x2048');
   await expectUprightQuadrants(file);
 });
+
+test('EXIF after the pixels of a PNG orients it too', async ({ engine }) => {
+  const png = await (
+    await storedAs(6)
+  )
+    .withMetadata({ orientation: 6 })
+    .png()
+    .toBuffer();
+  const start = png.indexOf('eXIf') - 4;
+  const end = start + png.readUInt32BE(start) + 12;
+  const moved = Buffer.concat([
+    png.subarray(0, start),
+    png.subarray(end, -12),
+    png.subarray(start, end),
+    png.subarray(-12),
+  ]);
+  await expectUprightQuadrants(
+    (await engine.convert(moved, { format: 'png' })).file,
+  );
+});

@@ -1,5 +1,6 @@
 import { CodedError } from '../../../src/engine/errors';
 import { decodeHeic } from './decodeHeic';
+import { decodePng } from './decodePng';
 import { signatureOf } from './signature';
 
 /** Only this decoder can subsample a JPEG, in eighths and never above the size it is given. */
@@ -21,9 +22,12 @@ async function decodeJpegPreview(blob: Blob, previewEdge: number) {
 
 export async function decodeFile(blob: Blob, previewEdge: number) {
   const signature = await signatureOf(blob);
-  // Chromium ignores the EXIF orientation of a WebP, and of nothing else.
+  // Chromium ignores the EXIF orientation of a WebP.
   const oriented = signature !== 'webp';
   try {
+    if (signature === 'png') {
+      return await decodePng(blob);
+    }
     if (signature === 'jpg' && previewEdge > 0) {
       return { picture: await decodeJpegPreview(blob, previewEdge), oriented };
     }

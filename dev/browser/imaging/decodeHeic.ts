@@ -11,17 +11,17 @@ const WIDE_RED = 0.48;
 /** libheif leaves colour as stored. Phones store sRGB or Display P3. */
 function colourSpaceOf(bytes: Uint8Array): PredefinedColorSpace {
   const view = new DataView(bytes.buffer);
-  const head = new TextDecoder('latin1').decode(bytes.subarray(0, 65_536));
-  const profile = head.indexOf('colrprof');
+  const text = new TextDecoder('latin1').decode(bytes);
+  const profile = text.indexOf('colrprof');
   if (profile >= 0) {
-    const redTag = head.indexOf('rXYZ', profile);
+    const redTag = text.indexOf('rXYZ', profile);
     const red =
       redTag < 0
         ? 0
         : view.getInt32(profile + 8 + view.getUint32(redTag + 4) + 8) / 65_536;
     return red > WIDE_RED ? 'display-p3' : 'srgb';
   }
-  const codes = head.indexOf('colrnclx');
+  const codes = text.indexOf('colrnclx');
   return codes >= 0 && view.getUint16(codes + 8) === P3_PRIMARIES
     ? 'display-p3'
     : 'srgb';

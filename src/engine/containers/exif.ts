@@ -14,6 +14,8 @@ const TAG = {
   pixelHeight: 0xa003,
 };
 
+const COLOUR_SPACE = { tag: 0xa001, srgb: 1 };
+
 const UNTRUE_OF_OUTPUT = {
   imageWidth: 0x0100,
   imageHeight: 0x0101,
@@ -74,8 +76,7 @@ export const orientationOnly = (orientation: Orientation): Bytes | undefined =>
 export async function carriedExif(
   file: RangeReader,
   exif: Range,
-  size: Size,
-  orientation: Orientation,
+  pixels: Size & { orientation: Orientation; isSrgb?: boolean },
 ): Promise<Bytes | undefined> {
   const tiff = await TiffReader.open(file, exif);
   if (!tiff) {
@@ -97,8 +98,11 @@ export async function carriedExif(
   const main = await copy();
   const photo = await copy(pointers.get(TAG.photoDirectory)?.number ?? 0);
   const gps = await copy(pointers.get(TAG.gpsDirectory)?.number ?? 0);
-  photo.set(TAG.pixelWidth, size.width).set(TAG.pixelHeight, size.height);
-  main.set(TAG.orientation, orientation).set(TAG.photoDirectory, photo);
+  photo.set(TAG.pixelWidth, pixels.width).set(TAG.pixelHeight, pixels.height);
+  if (pixels.isSrgb) {
+    photo.set(COLOUR_SPACE.tag, COLOUR_SPACE.srgb);
+  }
+  main.set(TAG.orientation, pixels.orientation).set(TAG.photoDirectory, photo);
   if (gps.size > 0) {
     main.set(TAG.gpsDirectory, gps);
   }

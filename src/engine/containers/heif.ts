@@ -20,12 +20,17 @@ function bodyOf(boxes: Box[], wanted: string): BoxCursor {
   return box.body;
 }
 
-async function findMeta(file: RangeReader): Promise<Range> {
+/** Null for the compact layout, which has none. */
+async function findMeta(file: RangeReader): Promise<Range | null> {
   for (let start = 0, boxes = 0; boxes < 64; boxes++) {
     const head = new BoxCursor(await file.view(start, 16));
     const shortLength = head.integer(4);
     const type = head.fourLetters();
-    const end = start + (shortLength === 1 ? head.integer(8) : shortLength);
+    const length = shortLength === 1 ? head.integer(8) : shortLength;
+    const end = length === 0 ? file.size : start + length;
+    if (type === 'mini') {
+      return null;
+    }
     if (type === 'meta') {
       return { start: start + head.offset, end };
     }
@@ -140,7 +145,11 @@ export async function readHeif(
   file: RangeReader,
   format: 'heic' | 'other',
 ): Promise<Container> {
-  const { start, end } = await findMeta(file);
+  const range = await findMeta(file);
+  if (!range) {
+    return { format };
+  }
+  const { start, end } = range;
   const meta = new BoxCursor(await file.view(start, end - start));
   meta.versionAndFlags();
   const boxes = meta.children();

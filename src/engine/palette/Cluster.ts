@@ -8,8 +8,6 @@ export interface Point {
 }
 
 const CHANNELS = ['r', 'g', 'b', 'a'] as const;
-/** Solid pixels share entries with almost solid ones, and must not turn see-through. */
-const NEARLY_SOLID = 240;
 
 export function pointOf(colour: number, weight: number): Point {
   const a = colour & 0xff;
@@ -17,10 +15,9 @@ export function pointOf(colour: number, weight: number): Point {
   return { r: channel(24), g: channel(16), b: channel(8), a, weight };
 }
 
-export function colourOf({ r, g, b, a }: Point): number {
+export function colourOf({ r, g, b, a }: Point, alpha = Math.round(a)): number {
   const channel = (value: number) =>
     a > 0 ? Math.round((value * 255) / a) : 0;
-  const alpha = a >= NEARLY_SOLID ? 0xff : Math.round(a);
   return (
     ((channel(r) << 24) | (channel(g) << 16) | (channel(b) << 8) | alpha) >>> 0
   );

@@ -11,6 +11,8 @@ interface Entry {
 
 const PALETTE_SIZE = 256;
 const REFINEMENTS = 5;
+const SOLID = 255;
+const NEARLY_SOLID = 240;
 
 async function splitInto(
   count: number,
@@ -91,5 +93,13 @@ export async function choosePalette({
   for (let round = 0; round < REFINEMENTS; round++) {
     entries = await refine(entries, pace);
   }
-  return [...new Set(entries.map(({ centre }) => colourOf(centre)))];
+  // Solid pixels can share an entry with almost solid ones, and must not turn see-through.
+  const hasSolid = [...colours].some(colour => (colour & 0xff) === SOLID);
+  const palette = entries.map(({ centre, pinned }) =>
+    colourOf(
+      centre,
+      hasSolid && !pinned && centre.a >= NEARLY_SOLID ? SOLID : undefined,
+    ),
+  );
+  return [...new Set(palette)];
 }

@@ -37,7 +37,8 @@ async function parseEverything(bytes: Buffer) {
   const { open, assemble, usage } = bufferFile(bytes);
   try {
     const { file, exif, info, rewrite } = await open();
-    const carried = exif && (await carriedExif(file, exif, info, 1));
+    const carried =
+      exif && (await carriedExif(file, exif, { ...info, orientation: 1 }));
     return {
       usage,
       rewritten: assemble((await rewrite?.(carried)) ?? []).length,
