@@ -111,7 +111,7 @@ export function BackgroundChoice({
 }
 
 const useStyles = themedStyles(palette => ({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  swatches: { flexDirection: 'row', justifyContent: 'space-between' },
   ring: { alignItems: 'center', borderRadius: metrics.touch / 2 },
   checked: { borderWidth: 2, borderColor: palette.primary },
   swatch: {

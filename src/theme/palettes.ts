@@ -81,7 +81,6 @@ export const stage = {
 /** Backgrounds offered for pictures, by their names in `common.json`. */
 export const swatches = {
   black: '#000000',
-  grey: '#8e949c',
   cream: '#f6efe0',
   red: '#e5484d',
   yellow: '#ffd43b',
