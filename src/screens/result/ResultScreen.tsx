@@ -1,13 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
-import { RepeatIcon, RotateCcwIcon } from '../../components/icons';
+import { RotateCcwIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { TextButton } from '../../components/TextButton';
-import { Touchable } from '../../components/Touchable';
 import { useJob, useJobs } from '../../hooks/appContext';
 import { useCachedFiles, useIsOutputGone } from '../../hooks/useCachedFiles';
 import { useOnLeave } from '../../hooks/useOnLeave';
@@ -15,19 +12,17 @@ import { outputsFolder, sourcesFolder } from '../../jobs/folders';
 import { canRetry } from '../../jobs/itemState';
 import type { JobItem } from '../../jobs/model';
 import type { ScreenProps } from '../../navigation/routes';
-import { themedStyles } from '../../theme';
 import { CompareSlider } from '../compare/CompareSlider';
 import { comparisonOf } from '../compare/comparison';
 import { ExportBar } from './ExportBar';
 import { ItemActions } from './ItemActions';
-import { ItemFacts } from './ItemFacts';
 import { ResultHeader } from './ResultHeader';
+import { ResultRow } from './ResultRow';
 import { useExport } from './useExport';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
   const { jobId } = route.params;
   const { t } = useTranslation();
-  const styles = useStyles();
   const job = useJob(jobId);
   const { saveFailed, retry, redoAsWebp, releaseSources } = useJobs(
     jobs => jobs,
@@ -57,41 +52,29 @@ export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
   const showProgress = () => navigation.replace('progress', { jobId });
 
   function renderItem(item: JobItem) {
-    const facts = <ItemFacts item={item} isGone={isGone(item)} />;
     const isOneOfMany = ready.length > 1 && ready.includes(item);
-    const isOpen = isOneOfMany && item === chosen;
     return (
-      <View key={item.id} style={isOpen && styles.open}>
-        {isOneOfMany ? (
-          <Touchable
-            aria-expanded={isOpen}
-            onPress={() => setChosenId(item.id)}
-          >
-            {facts}
-          </Touchable>
-        ) : (
-          facts
-        )}
-        {item.warning === 'TRY_WEBP' && !item.sourceIsPreview && (
-          <TextButton
-            icon={RepeatIcon}
-            label={t('result.useWebp')}
-            style={styles.suggestion}
-            disabled={isBusy}
-            onPress={() => {
-              redoAsWebp(item);
-              showProgress();
-            }}
-          />
-        )}
-        {isOpen && (
-          <ItemActions
-            disabled={isBusy}
-            onExport={destination => exportItems(destination, [item])}
-            onCompare={canCompare(item) ? () => enlarge(item) : undefined}
-          />
-        )}
-      </View>
+      <ResultRow
+        key={item.id}
+        item={item}
+        isGone={isGone(item)}
+        isBusy={isBusy}
+        onChoose={isOneOfMany ? () => setChosenId(item.id) : undefined}
+        onSwitchToWebp={() => {
+          redoAsWebp(item);
+          showProgress();
+        }}
+        actions={
+          isOneOfMany &&
+          item === chosen && (
+            <ItemActions
+              disabled={isBusy}
+              onExport={destination => exportItems(destination, [item])}
+              onCompare={canCompare(item) ? () => enlarge(item) : undefined}
+            />
+          )
+        }
+      />
     );
   }
 
@@ -139,8 +122,3 @@ export function ResultScreen({ navigation, route }: ScreenProps<'result'>) {
     </Screen>
   );
 }
-
-const useStyles = themedStyles(palette => ({
-  open: { backgroundColor: palette.selected },
-  suggestion: { alignSelf: 'flex-start', marginTop: -8, marginHorizontal: 14 },
-}));

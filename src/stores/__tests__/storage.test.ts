@@ -129,7 +129,7 @@ test('what a failed read hid is not overwritten', async () => {
   expect(app.prefs()).toMatchObject({ haptics: false, locale: 'fr' });
 });
 
-test('a failed write keeps the job for the session, and the next write catches up', async () => {
+test('a failed write keeps the job on show, and the next write catches up', async () => {
   const app = await launchStores();
   const write = app.storage.setMany.getMockImplementation();
   app.storage.setMany.mockRejectedValue(new Error('Disk is full'));
