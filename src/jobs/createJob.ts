@@ -4,7 +4,7 @@ import type { ImageInfo, Preview } from '../engine/types';
 import type { Services } from '../services/types';
 import { sourcesFolder } from './folders';
 import { failedWith, QUEUED, sourceFields } from './itemState';
-import { keepPreview } from './keepPreview';
+import { keepThumbnail } from './keepThumbnail';
 import type { Job, JobRequest } from './model';
 import { shortName } from './names';
 import { RESIZE_PRESETS } from './presets';
@@ -54,7 +54,7 @@ export async function createJob(
         }),
       );
       const thumbnailUri = thumbnail
-        ? await keepPreview(files, thumbnail, `${sourceUri}.thumb`)
+        ? await keepThumbnail(files, thumbnail, `${sourceUri}.thumb`)
         : null;
       return {
         sourceUri,

@@ -5,7 +5,7 @@ import type { DeviceService, Services } from '../services/types';
 import { processItem, THUMBNAIL_EDGE } from './engineCalls';
 import { outputsFolder } from './folders';
 import { failedWith, finishedWith, sourceFields } from './itemState';
-import { keepPreview } from './keepPreview';
+import { keepThumbnail } from './keepThumbnail';
 import type { Job, JobItem } from './model';
 import { nameQueuedItems } from './names';
 import { tidy } from './tidy';
@@ -63,7 +63,7 @@ export async function runQueue(
     const thumbnailUri =
       item.thumbnailUri || !outcome.path || signal.aborted
         ? item.thumbnailUri
-        : await keepPreview(
+        : await keepThumbnail(
             files,
             engine.previewDecode(outcome.path, THUMBNAIL_EDGE),
             `${item.sourceUri}.thumb${item.iconSize ?? ''}`,

@@ -3,8 +3,8 @@ import type { Preview } from '../engine/types';
 import type { FileService } from '../services/types';
 import { tidy } from './tidy';
 
-/** Moves a preview to `stem` and returns its path, or null: no job fails for want of one. */
-export async function keepPreview(
+/** Moves a thumbnail to `stem` and returns its path, or null: no job fails for want of one. */
+export async function keepThumbnail(
   files: FileService,
   preview: Preview | Promise<Preview>,
   stem: string,
